@@ -1,0 +1,37 @@
+import { countGraphemes } from 'unicode-segmenter/grapheme';
+import { z } from 'zod';
+
+/** The most characters that each piece of text may hold. */
+export const TEXT_LIMITS = {
+  puppetName: 40,
+  scriptTitle: 60,
+  premise: 500,
+  roleName: 30,
+  narration: 1000,
+  scenePrompt: 300,
+  branchLabel: 20,
+  nickname: 20,
+} as const;
+
+// The longest emoji has 15 code units. Without a bound, stacked accents could be of any size.
+const MAX_CODE_UNITS_A_CHARACTER = 16;
+
+/** Counts as a reader would: 影 is one character, and so is a family emoji. */
+export function countCharacters(text: string): number {
+  return Math.max(countGraphemes(text), Math.ceil(text.length / MAX_CODE_UNITS_A_CHARACTER));
+}
+
+/** The one rule for limited text, shared by forms, stored records and the server. */
+export function limitedText(limit: number): z.ZodString {
+  return z
+    .string()
+    .refine(
+      (text) => text.length <= limit || countCharacters(text) <= limit,
+      `Use at most ${limit} characters.`,
+    );
+}
+
+/** "1 scene", "3 scenes". */
+export function countOf(count: number, noun: string): string {
+  return `${count} ${noun}${count === 1 ? '' : 's'}`;
+}
