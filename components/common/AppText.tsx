@@ -1,0 +1,44 @@
+import type { ReactElement } from 'react';
+import { Text, type TextProps } from 'react-native';
+import { colors, typeScale } from '@/styles/theme';
+
+// Large type doubles at most, which is what WCAG asks for and what the layouts are made for.
+export const MAX_FONT_SCALE = 2;
+
+export type Tone =
+  | 'ink'
+  | 'quiet'
+  | 'accent'
+  | 'accentInk'
+  | 'danger'
+  | 'success'
+  | 'paper'
+  | 'onNight'
+  | 'onNightQuiet';
+
+interface AppTextProps extends TextProps {
+  variant?: keyof typeof typeScale;
+  tone?: Tone;
+  isCentred?: boolean;
+}
+
+export function AppText({
+  variant = 'body',
+  tone = 'ink',
+  isCentred,
+  style,
+  ...text
+}: AppTextProps): ReactElement {
+  return (
+    <Text
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      {...text}
+      style={[
+        typeScale[variant],
+        { color: colors[tone] },
+        isCentred && { textAlign: 'center' },
+        style,
+      ]}
+    />
+  );
+}

@@ -1,0 +1,76 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { colors, effects, radii, space } from '@/styles/theme';
+import { AppText } from './AppText';
+import { RoundButton } from './RoundButton';
+import { Tappable } from './Tappable';
+
+interface PictureCardProps {
+  name: string;
+  detail: string;
+  /** Something that needs the user's care, under the detail. */
+  warning?: string | null;
+  /** Fills the top of the card. */
+  picture: ReactNode;
+  pictureAspect?: number;
+  onPress: () => void;
+  /** Adds a button in the corner for the card's other actions. */
+  onMore?: () => void;
+}
+
+export function PictureCard({
+  name,
+  detail,
+  warning,
+  picture,
+  pictureAspect = 1,
+  onPress,
+  onMore,
+}: PictureCardProps): ReactElement {
+  return (
+    <View style={styles.shadow}>
+      <Tappable
+        label={[name, detail, warning].filter(Boolean).join(', ')}
+        onPress={onPress}
+        style={styles.card}
+      >
+        <View style={[styles.picture, { aspectRatio: pictureAspect }]}>{picture}</View>
+        <View style={styles.words}>
+          <AppText variant="strong" numberOfLines={2}>
+            {name}
+          </AppText>
+          <AppText variant="detail" tone="quiet">
+            {detail}
+          </AppText>
+          {!!warning && (
+            <AppText variant="caption" tone="accentInk">
+              {warning}
+            </AppText>
+          )}
+        </View>
+      </Tappable>
+      {onMore && (
+        <RoundButton
+          icon="dots-horizontal"
+          label={`More for ${name}`}
+          onPress={onMore}
+          style={styles.more}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  shadow: { flexGrow: 1, borderRadius: radii.md, backgroundColor: colors.paper, ...effects.card },
+  card: {
+    flexGrow: 1,
+    overflow: 'hidden',
+    borderRadius: radii.md,
+    borderWidth: 1,
+    borderColor: colors.line,
+  },
+  picture: { width: '100%', overflow: 'hidden', backgroundColor: colors.accentSoft },
+  words: { gap: 2, padding: space.md },
+  more: { position: 'absolute', top: space.xs, right: space.xs, backgroundColor: colors.panel },
+});

@@ -1,0 +1,32 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { space } from '@/styles/theme';
+import { AppText } from './AppText';
+
+interface SectionProps {
+  title: string;
+  hint?: string;
+  children?: ReactNode;
+}
+
+export function Section({ title, hint, children }: SectionProps): ReactElement {
+  return (
+    <View style={styles.section}>
+      <View>
+        <AppText role="heading" variant="heading">
+          {title}
+        </AppText>
+        {hint !== undefined && (
+          <AppText variant="detail" tone="quiet">
+            {hint}
+          </AppText>
+        )}
+      </View>
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  section: { gap: space.md },
+});
