@@ -13,6 +13,7 @@ export interface HandSighting {
 
 export type CameraAccess = 'unasked' | 'granted' | 'refused';
 export type CameraFailure = 'no-camera' | 'no-model';
+export type CameraTrouble = 'refused' | CameraFailure;
 
 export interface HandCameraViewProps {
   isActive: boolean;

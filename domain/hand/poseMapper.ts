@@ -1,0 +1,81 @@
+import { clamp, mix } from '@/domain/numbers';
+import { MAX_JOINT_DEGREES, REST_POSE } from '@/domain/puppet/skeleton';
+import type { Point } from '@/types/geometry';
+import type { HandSighting } from '@/types/hand';
+import type { Pose } from '@/types/pose';
+import { farArmAngle, nearArmAngle } from './arms';
+import { handTilt, WRIST } from './landmarks';
+import { nextPinch, NO_PINCH } from './pinch';
+import { stagePoint } from './reach';
+import { smoothingAlpha } from './smoothing';
+
+export const REST_AFTER_MS = 1000;
+
+/** The way back to rest is an ease of about half a second, whatever smoothing is set. */
+const REST_SMOOTHING = 0.85;
+
+export interface MappedPose {
+  pose: Pose;
+  isResting: boolean;
+  /** Where on the stage the hand is, from 0 to 1 each way. Null in a frame with no hand. */
+  cursor: Point | null;
+}
+
+export interface PoseMapper {
+  step: (sighting: HandSighting) => MappedPose;
+}
+
+function moveTowards(pose: Pose, target: Pose, alpha: number): Pose {
+  return {
+    ...target,
+    x: mix(pose.x, target.x, alpha),
+    y: mix(pose.y, target.y, alpha),
+    angles: {
+      ...target.angles,
+      torso: mix(pose.angles.torso, target.angles.torso, alpha),
+      upperArmL: mix(pose.angles.upperArmL, target.angles.upperArmL, alpha),
+      upperArmR: mix(pose.angles.upperArmR, target.angles.upperArmR, alpha),
+    },
+  };
+}
+
+/** Turns each sighting of a hand into a pose. The puppet starts at `rest`, and goes back to it. */
+export function createPoseMapper(smoothing: number, rest: Pose = REST_POSE): PoseMapper {
+  let pose = rest;
+  let target = rest;
+  let pinch = NO_PINCH;
+  let steppedAtMs = -Infinity;
+  let seenAtMs = -Infinity;
+
+  return {
+    step(sighting) {
+      const { landmarks, frame, timeMs } = sighting;
+      const wasPinchHeld = pinch.phase === 'held';
+      pinch = nextPinch(pinch, sighting);
+
+      if (landmarks) {
+        seenAtMs = timeMs;
+        const isNewPinch = pinch.phase === 'held' && !wasPinchHeld;
+        target = {
+          ...rest,
+          ...stagePoint(landmarks[WRIST], frame),
+          angles: {
+            ...rest.angles,
+            torso: clamp(handTilt(landmarks), -MAX_JOINT_DEGREES, MAX_JOINT_DEGREES),
+            upperArmL: farArmAngle(landmarks),
+            // The index finger is busy during a pinch, so its arm waits.
+            upperArmR: pinch.phase === 'open' ? nearArmAngle(landmarks) : target.angles.upperArmR,
+          },
+          headTurned: isNewPinch ? !target.headTurned : target.headTurned,
+        };
+      }
+
+      const isResting = timeMs - seenAtMs >= REST_AFTER_MS;
+      if (isResting) target = rest;
+      const alpha = smoothingAlpha(isResting ? REST_SMOOTHING : smoothing, timeMs - steppedAtMs);
+      pose = moveTowards(pose, target, alpha);
+      steppedAtMs = timeMs;
+      return { pose, isResting, cursor: landmarks && { x: pose.x, y: pose.y } };
+    },
+  };
+}
