@@ -1,0 +1,51 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '@/components/common/AppText';
+import { Icon, type IconName } from '@/components/common/Icon';
+import { Tappable } from '@/components/common/Tappable';
+import { colors, radii, TOUCH_SIZE } from '@/styles/theme';
+
+export const STAGE_BUTTON_WIDTH = 56;
+
+interface StageButtonProps {
+  icon: IconName;
+  /** One short word under the icon. */
+  caption: string;
+  /** What a screen reader says, when the caption is not enough. */
+  label?: string;
+  isAlight?: boolean;
+  onPress: () => void;
+}
+
+/** A button in the wings of the theatre. */
+export function StageButton({
+  icon,
+  caption,
+  label = caption,
+  isAlight,
+  onPress,
+}: StageButtonProps): ReactElement {
+  return (
+    <Tappable label={label} onPress={onPress} style={styles.button}>
+      <View style={[styles.disc, isAlight && styles.alight]}>
+        <Icon name={icon} tone="onNight" />
+      </View>
+      <AppText variant="caption" tone="onNightQuiet" numberOfLines={1} adjustsFontSizeToFit>
+        {caption}
+      </AppText>
+    </Tappable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: { width: STAGE_BUTTON_WIDTH, alignItems: 'center', gap: 2 },
+  disc: {
+    width: TOUCH_SIZE,
+    height: TOUCH_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.round,
+    backgroundColor: colors.nightRaised,
+  },
+  alight: { backgroundColor: colors.danger },
+});
