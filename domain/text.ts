@@ -1,4 +1,4 @@
-import { countGraphemes } from 'unicode-segmenter/grapheme';
+import { countGraphemes, splitGraphemes } from 'unicode-segmenter/grapheme';
 import { z } from 'zod';
 
 /** The most characters that each piece of text may hold. */
@@ -29,6 +29,18 @@ export function limitedText(limit: number): z.ZodString {
       (text) => text.length <= limit || countCharacters(text) <= limit,
       `Use at most ${limit} characters.`,
     );
+}
+
+/** A name or label in a form: the spaces round it are dropped, and something must be left. */
+export function requiredText(limit: number, whenMissing: string): z.ZodType<string, string> {
+  return z.string().trim().min(1, whenMissing).pipe(limitedText(limit));
+}
+
+/** As much of the text as fits the limit, in whole characters. */
+export function clipText(text: string, limit: number): string {
+  if (countCharacters(text) <= limit) return text;
+  const kept = [...splitGraphemes(text)].slice(0, limit).join('');
+  return kept.slice(0, limit * MAX_CODE_UNITS_A_CHARACTER);
 }
 
 /** "1 scene", "3 scenes". */

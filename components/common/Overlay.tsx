@@ -13,10 +13,12 @@ export interface OverlayProps {
   /** Called by the scrim and Android's back button. Leave it out for work that cannot be stopped. */
   onClose?: () => void;
   children: ReactNode;
+  /** Stays in view while the content scrolls. */
+  footer?: ReactNode;
 }
 
 /** A white card over a scrim. It is open for as long as it is rendered. */
-export function Overlay({ kind, title, onClose, children }: OverlayProps): ReactElement {
+export function Overlay({ kind, title, onClose, children, footer }: OverlayProps): ReactElement {
   const insets = useSafeAreaInsets();
   const isSheet = kind === 'sheet';
 
@@ -48,6 +50,7 @@ export function Overlay({ kind, title, onClose, children }: OverlayProps): React
           >
             {children}
           </ScrollView>
+          {footer && <View style={styles.footer}>{footer}</View>}
         </View>
       </KeyboardAvoidingView>
     </Modal>
@@ -75,5 +78,6 @@ const styles = StyleSheet.create({
     paddingTop: space.xl,
   },
   title: { flex: 1 },
+  footer: { paddingHorizontal: space.xl, paddingBottom: space.lg },
   content: { gap: space.md, padding: space.xl, paddingTop: space.md },
 });

@@ -2,9 +2,12 @@ import type { ReactElement, ReactNode } from 'react';
 import { Pressable, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import { effects, TOUCH_SIZE } from '@/styles/theme';
 
+const LONG_PRESS_MS = 250;
+
 export interface TappableProps {
   label: string;
   onPress: () => void;
+  onLongPress?: () => void;
   role?: 'button' | 'link' | 'radio' | 'switch';
   /** For a radio or a switch. */
   isSelected?: boolean;
@@ -17,6 +20,7 @@ export interface TappableProps {
 export function Tappable({
   label,
   onPress,
+  onLongPress,
   role = 'button',
   isSelected,
   isDisabled,
@@ -30,6 +34,8 @@ export function Tappable({
       aria-checked={isSelected}
       disabled={isDisabled}
       onPress={() => onPress()}
+      onLongPress={onLongPress}
+      delayLongPress={LONG_PRESS_MS}
       style={({ pressed }) => [
         styles.target,
         style,

@@ -3,6 +3,7 @@ import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 import { countCharacters } from '@/domain/text';
 import { colors, radii, space, typeScale } from '@/styles/theme';
 import { AppText, MAX_FONT_SCALE } from './AppText';
+import { FieldError } from './FieldError';
 
 export interface TextFieldProps extends Omit<TextInputProps, 'onFocus' | 'onBlur'> {
   label: string;
@@ -43,11 +44,7 @@ export function TextField({ label, limit, error, style, ...input }: TextFieldPro
           style,
         ]}
       />
-      {!!error && (
-        <AppText role="alert" variant="detail" tone="danger">
-          {error}
-        </AppText>
-      )}
+      <FieldError message={error} />
     </View>
   );
 }
