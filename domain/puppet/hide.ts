@@ -1,45 +1,113 @@
 import {
-  booleanOpWithPolyTree,
-  ClipType,
-  FillRule,
-  pointInPolygon,
-  PointInPolygonResult,
-  PolyTree64,
-  type PolyPath64,
-} from 'clipper2-ts';
-import type { Point, Shape } from '@/types/geometry';
+  boxAbout,
+  boxesOverlap,
+  itemsNear,
+  joinBoxes,
+  overlappingPairs,
+} from '@/domain/boxes';
+import { changedItems } from '@/domain/lists';
+import { boxAround } from '@/domain/points';
+import type { Box, Point, Shape } from '@/types/geometry';
 import type { PartArt } from '@/types/puppet';
+import { updateOpenings, type Blank, type Opening } from './openings';
+import { patchHolds, shapeHolds, toPatch, type Patch } from './patch';
 import { decodePath } from './path';
+import { pieceLeftAt } from './pieces';
 import { pivotOf } from './skeleton';
 
-function childrenOf(node: PolyPath64): PolyPath64[] {
-  return Array.from({ length: node.count }, (_, index) => node.child(index));
+/** A carved part, kept in a form that a further cut changes only near itself. */
+export interface Hide {
+  blank: Blank;
+  openings: Opening[];
+  /** The piece on the pivot, once the openings that shape the edge are taken from the blank. */
+  body: Patch;
+  /** The holes of the other openings, but for those in hide that has fallen away. */
+  holes: Patch[];
 }
 
-function piecesIn(node: PolyPath64): Shape[] {
-  return childrenOf(node).flatMap((piece) => {
-    const holes = childrenOf(piece);
-    return [[piece, ...holes].map(({ poly }) => poly ?? []), ...holes.flatMap(piecesIn)];
-  });
+function edgeOpenings(openings: Opening[]): Opening[] {
+  return openings.filter((opening) => opening.shapesEdge);
 }
 
-function holds(piece: Shape, point: Point): boolean {
-  const around = piece.filter(
-    (ring) => pointInPolygon(point, ring) === PointInPolygonResult.IsInside,
-  );
-  return around.length === 1;
+function bodyOf(blank: Blank, openings: Opening[]): Patch {
+  const taken = edgeOpenings(openings)
+    .sort((a, b) => (a.cuts[0].path < b.cuts[0].path ? -1 : 1))
+    .flatMap((opening) => opening.shape);
+  return toPatch(pieceLeftAt(blank.pivot, blank.shape, taken));
+}
+
+/** The box of each stretch of one body's rim that the other body lacks. */
+function rimOnlyIn(body: Patch, other: Patch): Box[] {
+  const edgesOf = ({ shape }: Patch): Point[][] =>
+    shape.flatMap((ring) => ring.map((point, index) => [point, ring[(index + 1) % ring.length]]));
+  const keyOf = ([from, to]: Point[]): string => `${from.x} ${from.y} ${to.x} ${to.y}`;
+  const shared = new Set(edgesOf(other).map(keyOf));
+  return edgesOf(body)
+    .filter((edge) => !shared.has(keyOf(edge)))
+    .map(boxAround);
+}
+
+/** The box outside which two states of one part's hide are alike; null when they are the same. */
+export function changedBox(before: Hide, after: Pick<Hide, 'openings' | 'body'>): Box | null {
+  const boxes = changedItems(before.openings, after.openings).map((opening) => opening.box);
+  if (before.body === after.body) return joinBoxes(boxes);
+  return joinBoxes([
+    ...boxes,
+    ...rimOnlyIn(before.body, after.body),
+    ...rimOnlyIn(after.body, before.body),
+  ]);
+}
+
+// The two rims do not cross, but rounding can push one corner over, so three corners vote.
+function liesIn(outer: Patch, { shape: [ring] }: Patch): boolean {
+  const isInside = (third: number): boolean =>
+    patchHolds(outer, ring[Math.floor((third * ring.length) / 3)]);
+  const firstVote = isInside(0);
+  return firstVote === isInside(1) ? firstVote : isInside(2);
+}
+
+function holesShowingNear(box: Box, body: Patch, openings: Opening[]): Patch[] {
+  const inner = itemsNear(openings, box).filter((opening) => !opening.shapesEdge);
+  const holes = inner.flatMap((opening) => itemsNear(opening.holes, box));
+  const fallen = new Set<Patch>();
+  for (const [upper, lower] of overlappingPairs(holes)) {
+    if (liesIn(upper, lower)) fallen.add(lower);
+    else if (liesIn(lower, upper)) fallen.add(upper);
+  }
+  return holes.filter((hole) => !fallen.has(hole) && liesIn(body, hole));
+}
+
+/** The same part with other cuts. Only what the added and removed cuts touch is worked out again. */
+export function recarve(hide: Hide, cutPaths: string[]): Hide {
+  const { blank } = hide;
+  const openings = updateOpenings(blank, hide.openings, cutPaths);
+  const edgeChanges = changedItems(edgeOpenings(hide.openings), edgeOpenings(openings));
+  const body = edgeChanges.length > 0 ? bodyOf(blank, openings) : hide.body;
+  const changed = changedBox(hide, { openings, body });
+  if (!changed) return hide;
+  const holes = [
+    ...hide.holes.filter((hole) => !boxesOverlap(hole.box, changed)),
+    ...holesShowingNear(changed, body, openings),
+  ];
+  return { blank, openings, body, holes };
+}
+
+export function openHide(part: PartArt): Hide {
+  const blank = { ...toPatch(decodePath(part.outlinePath)), pivot: pivotOf(part) };
+  return recarve({ blank, openings: [], body: bodyOf(blank, []), holes: [] }, part.cutPaths);
+}
+
+/** The hide's outer ring and its holes, leaving out holes that lie clear of the box. */
+export function hideNear({ body, holes }: Hide, box: Box): Shape {
+  return [...body.shape, ...itemsNear(holes, box).flatMap((hole) => hole.shape)];
+}
+
+export function hasHideAt(hide: Hide, point: Point): boolean {
+  return shapeHolds(hideNear(hide, boxAbout(point, 0)), point);
 }
 
 /** The one piece of a carved part that hangs from its pivot: its outer ring, then its holes. */
 export function remainingHide(part: PartArt): Shape {
-  const tree = new PolyTree64();
-  const cuts = part.cutPaths.flatMap(decodePath);
-  booleanOpWithPolyTree(
-    ClipType.Difference,
-    decodePath(part.outlinePath),
-    cuts,
-    tree,
-    FillRule.NonZero,
-  );
-  return piecesIn(tree).find((piece) => holds(piece, pivotOf(part))) ?? [];
+  const hide = openHide(part);
+  return hideNear(hide, hide.blank.box);
 }

@@ -1,0 +1,78 @@
+import { FillRule, isPositive, union } from 'clipper2-ts';
+import { itemsNear, joinBoxes, overlappingPairs } from '@/domain/boxes';
+import { boxAround } from '@/domain/points';
+import type { Point } from '@/types/geometry';
+import { patchHolds, rimsMeet, toPatch, type Patch } from './patch';
+import { decodePath } from './path';
+
+/** A part before any carving. */
+export interface Blank extends Patch {
+  pivot: Point;
+}
+
+export interface Cut extends Patch {
+  path: string;
+}
+
+/**
+ * Cuts that run into one another, and what they take out together. It depends only on which cuts
+ * those are, never on their order, so a part reopens exactly as it was left.
+ */
+export interface Opening extends Patch {
+  cuts: Cut[];
+  /** One outer ring each. Hide inside such a ring has been cut loose. */
+  holes: Patch[];
+  /** It crosses the outline or circles the pivot, and so decides where the hide ends. */
+  shapesEdge: boolean;
+}
+
+function toOpening(blank: Blank, group: Cut[]): Opening {
+  const cuts = [...group].sort((a, b) => (a.path < b.path ? -1 : 1));
+  const rings = cuts.flatMap((cut) => cut.shape);
+  const taken = { shape: union(rings, FillRule.NonZero), box: boxAround(rings.flat()) };
+  const holes = taken.shape.filter(isPositive).map((ring) => toPatch([ring]));
+  const shapesEdge = rimsMeet(blank, taken) || holes.some((hole) => patchHolds(hole, blank.pivot));
+  return { ...taken, cuts, holes, shapesEdge };
+}
+
+/** Joins groups wherever a loose cut meets another. A group that gains nothing stays the same array. */
+function joinGroups(groups: Cut[][], loose: Set<Cut>): Set<Cut[]> {
+  const groupOf = new Map(groups.flatMap((group) => group.map((cut) => [cut, group] as const)));
+  for (const [a, b] of overlappingPairs([...groupOf.keys()])) {
+    const isSettled = groupOf.get(a) === groupOf.get(b) || !(loose.has(a) || loose.has(b));
+    if (isSettled || !rimsMeet(a, b)) continue;
+    const joined = [a, b].flatMap((cut) => groupOf.get(cut) ?? []);
+    for (const cut of joined) groupOf.set(cut, joined);
+  }
+  return new Set(groupOf.values());
+}
+
+function placeCuts(blank: Blank, openings: Opening[], loose: Cut[]): Opening[] {
+  const reach = joinBoxes(loose.map((cut) => cut.box));
+  if (!reach) return openings;
+  const nearby = itemsNear(openings, reach);
+  const groups = joinGroups(
+    [...nearby.map((opening) => opening.cuts), ...loose.map((cut) => [cut])],
+    new Set(loose),
+  );
+  const grown = new Set(nearby.filter((opening) => !groups.has(opening.cuts)));
+  const newGroups = [...groups].filter((group) => group.some((cut) => loose.has(cut)));
+  return [
+    ...openings.filter((opening) => !grown.has(opening)),
+    ...newGroups.map((group) => toOpening(blank, group)),
+  ];
+}
+
+/** The openings that `cutPaths` make. Of the earlier ones, all that no change touches are kept. */
+export function updateOpenings(blank: Blank, earlier: Opening[], cutPaths: string[]): Opening[] {
+  const unplaced = new Set(cutPaths);
+  const whole: Opening[] = [];
+  const loose: Cut[] = [];
+  for (const opening of earlier) {
+    const kept = opening.cuts.filter((cut) => unplaced.delete(cut.path));
+    if (kept.length === opening.cuts.length) whole.push(opening);
+    else loose.push(...kept);
+  }
+  for (const path of unplaced) loose.push({ path, ...toPatch(decodePath(path)) });
+  return placeCuts(blank, whole, loose);
+}
