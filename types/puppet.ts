@@ -12,6 +12,9 @@ export type PartKind = (typeof PART_KINDS)[number];
 export const PUPPET_STAGES = ['pattern', 'carving', 'colouring', 'complete'] as const;
 export type PuppetStage = (typeof PUPPET_STAGES)[number];
 
+/** A stage at which the puppet is still being worked on. */
+export type MakingStep = Exclude<PuppetStage, 'complete'>;
+
 export interface Fill {
   path: string;
   color: string;
@@ -36,6 +39,7 @@ export interface PartArt {
 export interface PuppetPart extends PartArt {
   id: string;
   puppetId: string;
+  /** The part's PNG, for as long as the puppet is complete. */
   imagePath: string | null;
 }
 
@@ -53,3 +57,6 @@ export interface PuppetSummary {
 export interface Puppet extends PuppetSummary {
   parts: PuppetPart[];
 }
+
+/** The PNGs that Finish makes. */
+export type PuppetPictures = Record<PartKind | 'thumbnail', Uint8Array>;

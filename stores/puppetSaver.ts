@@ -1,0 +1,109 @@
+import { removeLeftovers } from '@/repositories/puppetLeftovers';
+import {
+  readPart,
+  removeSummary,
+  UnreadablePuppetError,
+  writePart,
+  writeSummary,
+  type StoredPart,
+} from '@/repositories/puppetRepository';
+import { PART_KINDS, type PartKind, type PuppetSummary } from '@/types/puppet';
+import type { Services } from '@/types/services';
+import type { SaveStore } from './saveStore';
+
+/**
+ * Puts a puppet's writes on the save queue in a safe order. The summary is written last and
+ * removed first, so a puppet that is listed after a force-quit is always whole.
+ */
+export interface PuppetSaver {
+  /** The newest state of each part, saved yet or not. */
+  readParts: (puppetId: string) => Promise<StoredPart[]>;
+  savePart: (part: StoredPart) => void;
+  saveSummary: (puppetId: string) => void;
+  remove: (puppetId: string) => void;
+  /** Runs a job of several writes once, in its turn, then removes what it left or replaced. */
+  attempt: (puppetId: string, job: () => Promise<void>) => Promise<void>;
+}
+
+interface UnsavedWork {
+  parts: Map<PartKind, StoredPart>;
+  hasSummary: boolean;
+}
+
+export function createPuppetSaver(
+  services: Services,
+  saves: SaveStore,
+  findSummary: (puppetId: string) => PuppetSummary | undefined,
+): PuppetSaver {
+  const { records, createId } = services;
+  const { save } = saves.getState();
+  const unsaved = new Map<string, UnsavedWork>();
+
+  function unsavedWorkOf(puppetId: string): UnsavedWork {
+    const work = unsaved.get(puppetId) ?? { parts: new Map(), hasSummary: false };
+    unsaved.set(puppetId, work);
+    return work;
+  }
+
+  // Work that changes again while it is being written stays marked, for the write queued behind.
+  async function writeUnsaved(puppetId: string): Promise<void> {
+    const work = unsavedWorkOf(puppetId);
+    const summary = work.hasSummary && findSummary(puppetId);
+    for (const [kind, part] of work.parts) {
+      await writePart(records, part);
+      if (work.parts.get(kind) === part) work.parts.delete(kind);
+    }
+    if (summary) {
+      await writeSummary(records, summary);
+      work.hasSummary = findSummary(puppetId) !== summary;
+    }
+  }
+
+  async function newestPart(puppetId: string, kind: PartKind): Promise<StoredPart> {
+    const waiting = unsaved.get(puppetId)?.parts.get(kind);
+    if (waiting) return waiting;
+    const reading = await readPart(records, puppetId, kind);
+    if (reading.status === 'read') return reading.value;
+    throw new UnreadablePuppetError(reading.status === 'too-new' ? 'too-new' : 'damaged');
+  }
+
+  async function runAndTidy(puppetId: string, job: () => Promise<void>): Promise<void> {
+    try {
+      await writeUnsaved(puppetId);
+      await job();
+    } finally {
+      // A new puppet whose summary is still waiting has parts that only look left over.
+      // Whatever is not removed now is swept at the next launch.
+      if (!unsavedWorkOf(puppetId).hasSummary) {
+        await removeLeftovers(services, puppetId).catch(() => {});
+      }
+    }
+  }
+
+  return {
+    readParts: (puppetId) => Promise.all(PART_KINDS.map((kind) => newestPart(puppetId, kind))),
+
+    savePart(part) {
+      unsavedWorkOf(part.puppetId).parts.set(part.kind, part);
+      save(part.puppetId, () => writeUnsaved(part.puppetId));
+    },
+
+    saveSummary(puppetId) {
+      unsavedWorkOf(puppetId).hasSummary = true;
+      save(puppetId, () => writeUnsaved(puppetId));
+    },
+
+    remove(puppetId) {
+      unsaved.delete(puppetId);
+      save(puppetId, async () => {
+        await removeSummary(records, puppetId);
+        await removeLeftovers(services, puppetId);
+      });
+    },
+
+    attempt: (puppetId, job) =>
+      new Promise((resolve, reject) => {
+        save(createId(), () => runAndTidy(puppetId, job).then(resolve, reject));
+      }),
+  };
+}
