@@ -20,6 +20,8 @@ export interface PuppetSaver {
   readParts: (puppetId: string) => Promise<StoredPart[]>;
   savePart: (part: StoredPart) => void;
   saveSummary: (puppetId: string) => void;
+  /** For a puppet that was complete: no change is stored while its pictures still count as final. */
+  saveSummaryBeforeParts: (puppetId: string) => void;
   remove: (puppetId: string) => void;
   /** Runs a job of several writes once, in its turn, then removes what it left or replaced. */
   attempt: (puppetId: string, job: () => Promise<void>) => Promise<void>;
@@ -27,7 +29,8 @@ export interface PuppetSaver {
 
 interface UnsavedWork {
   parts: Map<PartKind, StoredPart>;
-  hasSummary: boolean;
+  /** When the summary is to be written; null when it is saved. */
+  summaryTurn: 'first' | 'last' | null;
 }
 
 export function createPuppetSaver(
@@ -40,7 +43,7 @@ export function createPuppetSaver(
   const unsaved = new Map<string, UnsavedWork>();
 
   function unsavedWorkOf(puppetId: string): UnsavedWork {
-    const work = unsaved.get(puppetId) ?? { parts: new Map(), hasSummary: false };
+    const work = unsaved.get(puppetId) ?? { parts: new Map(), summaryTurn: null };
     unsaved.set(puppetId, work);
     return work;
   }
@@ -48,15 +51,17 @@ export function createPuppetSaver(
   // Work that changes again while it is being written stays marked, for the write queued behind.
   async function writeUnsaved(puppetId: string): Promise<void> {
     const work = unsavedWorkOf(puppetId);
-    const summary = work.hasSummary && findSummary(puppetId);
+    const { summaryTurn } = work;
+    const summary = findSummary(puppetId);
+    if (!summary) return;
+
+    if (summaryTurn === 'first') await writeSummary(records, summary);
     for (const [kind, part] of work.parts) {
       await writePart(records, part);
       if (work.parts.get(kind) === part) work.parts.delete(kind);
     }
-    if (summary) {
-      await writeSummary(records, summary);
-      work.hasSummary = findSummary(puppetId) !== summary;
-    }
+    if (summaryTurn === 'last') await writeSummary(records, summary);
+    if (findSummary(puppetId) === summary) work.summaryTurn = null;
   }
 
   async function newestPart(puppetId: string, kind: PartKind): Promise<StoredPart> {
@@ -68,15 +73,12 @@ export function createPuppetSaver(
   }
 
   async function runAndTidy(puppetId: string, job: () => Promise<void>): Promise<void> {
+    await writeUnsaved(puppetId);
     try {
-      await writeUnsaved(puppetId);
       await job();
     } finally {
-      // A new puppet whose summary is still waiting has parts that only look left over.
-      // Whatever is not removed now is swept at the next launch.
-      if (!unsavedWorkOf(puppetId).hasSummary) {
-        await removeLeftovers(services, puppetId).catch(() => {});
-      }
+      // Whatever cannot be removed now is swept at the next launch.
+      await removeLeftovers(services, puppetId).catch(() => {});
     }
   }
 
@@ -89,7 +91,12 @@ export function createPuppetSaver(
     },
 
     saveSummary(puppetId) {
-      unsavedWorkOf(puppetId).hasSummary = true;
+      unsavedWorkOf(puppetId).summaryTurn ??= 'last';
+      save(puppetId, () => writeUnsaved(puppetId));
+    },
+
+    saveSummaryBeforeParts(puppetId) {
+      unsavedWorkOf(puppetId).summaryTurn = 'first';
       save(puppetId, () => writeUnsaved(puppetId));
     },
 

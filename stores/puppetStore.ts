@@ -132,7 +132,9 @@ export async function openPuppetStore(services: Services, saves: SaveStore): Pro
       },
 
       stepBackTo(id, step) {
-        if (comesBefore(step, summaryOf(id).stage)) showThenSave(id, { stage: step });
+        const { stage } = summaryOf(id);
+        if (comesBefore(step, stage)) showThenSave(id, { stage: step });
+        if (stage === 'complete') saver.saveSummaryBeforeParts(id);
       },
 
       finish: (id, draw) =>
