@@ -31,3 +31,21 @@ export interface Template {
   /** Worked out on the first call, then kept. */
   parts: () => Record<PartKind, PartPattern>;
 }
+
+export type MotifId =
+  'snowflake' | 'fishScale' | 'coin' | 'cloud' | 'plumBlossom' | 'keyFret' | 'wave' | 'pineNeedle';
+
+/** A traditional ornament, cut once with the punch or repeated as a lattice. */
+export interface Motif {
+  id: MotifId;
+  name: string;
+  meaning: string;
+}
+
+/** A plain hole. */
+export interface PunchShape {
+  id: 'dot' | 'crescent' | 'leaf' | 'petal' | 'diamond' | 'triangle';
+  name: string;
+}
+
+export type StampId = MotifId | PunchShape['id'];

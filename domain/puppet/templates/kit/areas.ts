@@ -1,0 +1,91 @@
+// Closed areas on the drawing sheet, for outlines and panels.
+import {
+  difference,
+  EndType,
+  FillRule,
+  inflatePaths,
+  intersect,
+  JoinType,
+  union,
+} from 'clipper2-ts';
+import { mix } from '@/domain/numbers';
+import { dot, outerRing, place, strip } from '@/domain/puppet/motifs/blades';
+import {
+  around,
+  lengthOf,
+  polar,
+  spread,
+  walkAlong,
+  type Line,
+} from '@/domain/puppet/motifs/lines';
+import type { Point, Shape } from '@/types/geometry';
+import { CURVE_TOLERANCE, curves } from './curves';
+import { toFigureLength, toFigureSpace, toSheet } from './space';
+
+/** A shape, or a closed SVG path that stands for one. */
+export type Area = Shape | string;
+
+export function at(x: number, y: number): Point {
+  return { x, y };
+}
+
+export function shape(area: Area): Shape {
+  return typeof area === 'string' ? curves(area).map(outerRing) : area;
+}
+
+// Clipper works in whole numbers, which figure space has.
+function forClipper(...areas: Area[]): Shape {
+  return toFigureSpace(areas.flatMap(shape));
+}
+
+export function join(...areas: Area[]): Shape {
+  return toSheet(union(forClipper(...areas), FillRule.NonZero));
+}
+
+export function within(area: Area, bounds: Area): Shape {
+  return toSheet(intersect(forClipper(area), forClipper(bounds), FillRule.NonZero));
+}
+
+export function without(area: Area, ...removed: Area[]): Shape {
+  return toSheet(difference(forClipper(area), forClipper(...removed), FillRule.NonZero));
+}
+
+/** Shrinks an area all round, or grows it if `margin` is negative. */
+export function inset(area: Area, margin: number): Shape {
+  const delta = -toFigureLength(margin);
+  return toSheet(inflatePaths(forClipper(area), delta, JoinType.Miter, EndType.Polygon));
+}
+
+/** Puts an area that was drawn round (0, 0) in its place, scaled and turned clockwise. */
+export function put(area: Area, centre: Point, scale = 1, degrees = 0): Shape {
+  return place(shape(area), centre, scale, degrees);
+}
+
+export function circle(centre: Point, radius: number): Shape {
+  const corners = Math.ceil(Math.PI * Math.sqrt(radius / (2 * CURVE_TOLERANCE)));
+  return [dot(radius, centre, corners)];
+}
+
+/** A disc with a scalloped edge: a flower, a bun or a medallion. */
+export function lobed(centre: Point, radius: number, lobes: number, degrees = 0): Shape {
+  const lobeShare = 1.12 * Math.sin(Math.PI / lobes);
+  const reach = radius / (1 + lobeShare);
+  const scallops = around(lobes, (bearing) =>
+    circle(polar(reach, bearing + degrees, centre), reach * lobeShare),
+  );
+  return join(circle(centre, reach), ...scallops);
+}
+
+/** The same line in even steps, so that a width changes evenly along it. */
+export function evenly(line: Line): Line {
+  return spread(3 + Math.ceil(1.5 * Math.sqrt(lengthOf(line))), walkAlong(line));
+}
+
+/** A band along each curve of a path, whose width runs through `widths` from start to end. */
+export function ribbon(path: string, ...widths: number[]): Shape {
+  const widthAt = (share: number): number => {
+    const position = share * (widths.length - 1);
+    return mix(widths[Math.floor(position)], widths[Math.ceil(position)], position % 1);
+  };
+  return curves(path).map((line) => strip(evenly(line), widthAt));
+}
