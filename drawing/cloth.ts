@@ -1,4 +1,11 @@
-import { BlendMode, ClipOp, Skia, TileMode, type SkCanvas, type SkImage } from '@shopify/react-native-skia';
+import {
+  BlendMode,
+  ClipOp,
+  Skia,
+  TileMode,
+  type SkCanvas,
+  type SkImage,
+} from '@shopify/react-native-skia';
 import type { Size } from '@/types/geometry';
 import { disposing } from './disposing';
 import { paintImage } from './paintImage';
