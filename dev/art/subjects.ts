@@ -1,0 +1,65 @@
+import { boxAround } from '@/domain/points';
+import { decodePath } from '@/domain/puppet/path';
+import { posedBox } from '@/domain/puppet/posing';
+import { FIGURE_SIZE, REST_POSE } from '@/domain/puppet/skeleton';
+import { bakeFigure, bakePart, disposeFigure } from '@/drawing/bakeFigure';
+import { disposing } from '@/drawing/disposing';
+import { paintFigure } from '@/drawing/paintFigure';
+import { paintImage } from '@/drawing/paintImage';
+import type { Box } from '@/types/geometry';
+import type { Facing, JointAngles, Pose } from '@/types/pose';
+import type { PartArt } from '@/types/puppet';
+import { BlendMode, Skia, type SkCanvas } from '@shopify/react-native-skia';
+import { showing, type Painter } from './picture';
+
+interface Actor {
+  parts: PartArt[];
+  /** How far to the right it stands, in figure space. */
+  x?: number;
+  facing?: Facing;
+  angles?: Partial<JointAngles>;
+}
+
+function poseOf({ angles, facing = 1 }: Actor): Pose {
+  return { ...REST_POSE, facing, angles: { ...REST_POSE.angles, ...angles } };
+}
+
+/** Posed figures with their rods, on one ground line. */
+export function scene(...actors: Actor[]): Painter {
+  const corners = actors.flatMap((actor) => {
+    const { x, y, width, height } = posedBox(actor.parts, poseOf(actor));
+    const left = x + (actor.x ?? 0);
+    return [
+      { x: left, y },
+      { x: left + width, y: y + height },
+    ];
+  });
+  return showing(boxAround(corners), (canvas, scale) => {
+    for (const actor of actors) {
+      const figure = bakeFigure(actor.parts, FIGURE_SIZE * scale);
+      canvas.save();
+      canvas.translate(actor.x ?? 0, 0);
+      paintFigure(canvas, figure, poseOf(actor));
+      canvas.restore();
+      disposeFigure(figure);
+    }
+  });
+}
+
+export function paintAgainstLight(canvas: SkCanvas, part: PartArt, scale: number): void {
+  disposing((temporary) => {
+    const { image, box } = bakePart(part, FIGURE_SIZE * scale);
+    const paint = temporary(Skia.Paint());
+    paint.setBlendMode(BlendMode.Multiply);
+    paintImage(canvas, temporary(image), box, paint);
+  });
+}
+
+export function boxOf(part: PartArt): Box {
+  return boxAround(decodePath(part.outlinePath).flat());
+}
+
+/** One loose part, held against the light. */
+export function piece(part: PartArt, view: Box = boxOf(part)): Painter {
+  return showing(view, (canvas, scale) => paintAgainstLight(canvas, part, scale));
+}
