@@ -14,6 +14,9 @@ export {
 } from './cuts';
 export { defineTemplate } from './defineTemplate';
 export { blossoms, leaves, peonies } from './flowers';
-export { OPEN_HAND } from './hands';
+export { OPEN_HAND, ORCHID_HAND } from './hands';
+export { openFace } from './openFace';
+export { fromPanels } from './panels';
 export type { Panel, PartDrawing } from './panels';
 export { seam } from './seam';
+export { band, jointWheel } from './trimmings';

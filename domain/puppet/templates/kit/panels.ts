@@ -64,3 +64,9 @@ export function guidesOf({ outline, panels }: PartDrawing): GuideGroup[] {
   const groups = [...cutsByName].map(([name, cuts]) => ({ name, cuts }));
   return groups.filter(({ cuts }) => cuts.length > 0).reverse();
 }
+
+/** A part whose outline is simply all its panels together. */
+export function fromPanels(pivot: Point, panels: Panel[]): PartDrawing {
+  const solid = panels.filter(({ edge }) => edge !== 'wash');
+  return { outline: join(...solid.map(({ area }) => area)), pivot, panels };
+}

@@ -1,71 +1,61 @@
-import {
-  at,
-  beads,
-  circle,
-  inset,
-  join,
-  lattice,
-  ribbon,
-  strands,
-  windows,
-  type Panel,
-  type PartDrawing,
-} from '../kit';
+import { at, band, border, circle, fromPanels, inset, join, lattice, lobed, openFace, ribbon, rosette, slits, strands, type Panel, type PartDrawing } from '../kit';
 
 const NECK_PIVOT = at(300, 280);
 
-const FACE = `M330 104 C356 108 371 130 370 158 C370 170 378 186 385 198 C387 203 381 206 374 207
-  C373 211 375 214 377 217 L370 222 L374 226 C373 230 368 231 368 235 C370 246 362 253 350 253
-  C326 253 300 240 290 214 L284 150 Z`;
-const NECK = 'M280 210 L326 240 C319 252 317 266 317 280 L283 280 C284 256 284 236 280 210 Z';
-const HAIR = `M338 104 C330 122 314 132 310 150 C307 170 310 196 304 218 C298 210 296 204 292 200
-  C290 218 286 230 280 238 C256 228 244 200 250 166 Z`;
-const CAP = `M338 106 C340 84 328 68 308 66 C304 46 292 26 274 16 C244 20 212 44 198 76
-  C212 110 230 146 248 178 Z`;
+const PROFILE = `M330 101 C356 104 372 124 371.5 149 C371 157 369 162 370.5 168 C373 178 381 190 385 197
+  C387 202 381 205 374 206 C373 210 375 213 378 216 C376 219 373 220.5 369 221.5
+  C372 222.5 374.5 224 374.5 226 C373 230 368 231 367.5 235 C369 245 363 253 351 253
+  C328 253 302 240 292 214 L284 150 Z`;
+const NECK = 'M274 200 L300 206 L330 246 C320 254 317 266 317 280 L283 280 C285 256 283 232 274 200 Z';
+const HAIR = `M339 102 C336 120 320 126 313 138 C306 152 314 186 305 218 C301 206 299 194 298 184 L288 200
+  C288 216 286 228 281 240 C256 230 242 202 248 166 Z`;
+const EAR = 'M299 182 C296 170 280 169 279 184 C279 194 285 198 287 206 C290 213 299 211 299 203 Z';
+
+const CROWN = `M312 78 C312 52 304 28 288 10 C262 20 232 30 206 54 C200 60 199 66 203 74
+  C220 104 232 140 244 174 L320 110 Z`;
+const CAP_FRONT = 'M338 102 C342 78 326 60 304 64 C276 72 246 108 234 146 L244 174 Z';
+const CAP_BAND = 'M240 173 C268 138 302 112 342 97';
+const HIGH_STREAMER = 'M240 150 C206 150 200 196 172 218 C152 234 128 232 110 222';
+const LOW_STREAMER = 'M246 168 C222 190 228 236 204 264 C188 284 164 290 142 286';
 
 function face(): Panel[] {
-  const brow = ribbon('M371 160 C354 146 330 144 304 156', 2, 5, 4.5, 2);
-  const upperLid = ribbon('M364 176 C350 163 328 163 304 166', 2, 3.6, 3, 2);
-  const lowerLid = ribbon('M375 177 C350 177 336 184 314 166', 1.8);
-  const pupil = circle(at(346, 172), 5);
+  return openFace({
+    profile: PROFILE,
+    brow: ribbon('M370 159 C354 147 332 144 306 149', 1.8, 4.6, 5.4, 4, 1.6),
+    upperLid: 'M364 177 C352 164 330 170 306 159',
+    lowerLid: 'M374 177 L364 177 C350 181 332 184 316 164',
+    pupil: at(346, 174.5),
+    nostril: 'M376 204 C367 204 365 196 372 194',
+    lips: `M375 211 L380 216 L376 228 L369 231 C366 226 362 222 355 217.5 C363 219 369 216 375 211 Z`,
+  });
+}
+
+function cap(): Panel[] {
+  const jewel = lobed(at(341, 88), 13, 6);
   return [
-    {
-      name: 'Face',
-      area: FACE,
-      dye: 'black',
-      cuts: (field) => [windows(field, brow, upperLid, lowerLid, pupil)],
-    },
+    { name: 'Cap', area: CROWN, dye: 'black' },
+    { name: 'Cap lattice', area: inset(CROWN, 7), dye: 'green', cuts: (field) => [lattice('coin', field, 24)] },
+    { name: 'Cap', area: CAP_FRONT, dye: 'black', edge: 'seam', cuts: () => [border('cloud', 'M246 142 C266 108 290 88 328 77', 24)] },
+    band('Cap band', 'red', 'beads', 16, CAP_BAND),
+    { name: 'Jewel', area: jewel, dye: 'yellow', cuts: () => [rosette(at(341, 88), 2, 9.5, 6)] },
+  ];
+}
+
+function streamers(): Panel[] {
+  return [
+    { name: 'Streamers', area: ribbon(HIGH_STREAMER, 9, 14, 19, 22), dye: 'red', cuts: () => [border('diamond', HIGH_STREAMER, 11)] },
+    { name: 'Streamers', area: ribbon(LOW_STREAMER, 9, 14, 19, 22), dye: 'green', cuts: () => [border('diamond', LOW_STREAMER, 11)] },
   ];
 }
 
 export function head(): PartDrawing {
-  const neck = join(NECK, circle(NECK_PIVOT, 17));
-  const band = 'M244 172 C272 140 304 114 340 100';
-  return {
-    outline: join(neck, FACE, HAIR, CAP, ribbon(band, 16)),
-    pivot: NECK_PIVOT,
-    panels: [
-      { name: 'Neck', area: neck, dye: 'bare' },
-      ...face(),
-      {
-        name: 'Hair',
-        area: HAIR,
-        dye: 'black',
-        cuts: () => [strands('M258 170 Q252 206 276 230 M296 140 Q280 180 284 214', 7)],
-      },
-      {
-        name: 'Cap',
-        area: CAP,
-        dye: 'black',
-        cuts: (field) => [lattice('coin', inset(field, 3), 22)],
-      },
-      {
-        name: 'Cap band',
-        area: ribbon(band, 16),
-        dye: 'red',
-        edge: 'seam',
-        cuts: () => [beads(band, 2.4)],
-      },
-    ],
-  };
+  const panels: Panel[] = [
+    ...streamers(),
+    { name: 'Neck', area: join(NECK, circle(NECK_PIVOT, 17)), dye: 'bare' },
+    ...face(),
+    { name: 'Hair', area: HAIR, dye: 'black', cuts: () => [strands('M255 172 C250 196 258 218 276 230 M312 126 C274 150 264 182 282 214', 6, 1.7)] },
+    { name: 'Ear', area: EAR, dye: 'bare', cuts: () => [slits('M294 184 C288 172 279 186 292 199', 2.6)] },
+    ...cap(),
+  ];
+  return fromPanels(NECK_PIVOT, panels);
 }

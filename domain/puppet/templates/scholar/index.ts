@@ -1,5 +1,5 @@
 import { defineTemplate } from '../kit';
-import { forearm, upperArm } from './arms';
+import { forearm, forearmWithFan, upperArm } from './arms';
 import { legs, torso } from './body';
 import { head } from './head';
 
@@ -11,6 +11,7 @@ export const scholar = defineTemplate({
   torso,
   upperArm,
   forearm,
+  nearForearm: forearmWithFan,
   legs,
-  shoulderOffset: 20,
+  shoulderOffset: 28,
 });
