@@ -1,5 +1,6 @@
 import { createServerClient } from '@/api/serverClient';
 import type { Services } from '@/types/services';
+import { createBackdropStore, type BackdropStore } from './backdropStore';
 import { openPuppetStore, type PuppetStore } from './puppetStore';
 import { createRoomStore, type RoomStore } from './roomStore';
 import { createSaveStore, type SaveStore } from './saveStore';
@@ -12,6 +13,7 @@ export interface Stores {
   settings: SettingsStore;
   puppets: PuppetStore;
   scripts: ScriptStore;
+  backdrops: BackdropStore;
   takes: TakeStore;
   room: RoomStore;
 }
@@ -26,6 +28,7 @@ export async function openStores(services: Services): Promise<Stores> {
     openScriptStore(services, saves),
     openTakeStore(services, saves),
   ]);
+  const backdrops = createBackdropStore(services, server, scripts);
   const room = createRoomStore(services, server, puppets);
-  return { saves, settings, puppets, scripts, takes, room };
+  return { saves, settings, puppets, scripts, backdrops, takes, room };
 }

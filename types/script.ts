@@ -40,3 +40,8 @@ export interface Script {
   /** Sorted by `order`, which counts from 0. */
   scenes: Scene[];
 }
+
+export interface SceneAddress {
+  scriptId: string;
+  sceneId: string;
+}
