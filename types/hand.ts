@@ -32,3 +32,14 @@ export interface HandCamera {
   /** Runs the front camera and the hand tracker while it is mounted and active. */
   View: ComponentType<HandCameraViewProps>;
 }
+
+/** Three bytes a pixel: red, green, blue. Rows run from the top, with no padding. */
+export interface RgbImage extends Size {
+  pixels: Uint8Array;
+}
+
+/** One of something for each of the two models: the one that finds palms, and the one that reads a hand. */
+export interface HandModels<Model> {
+  palm: Model;
+  landmarks: Model;
+}

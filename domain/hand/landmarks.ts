@@ -20,18 +20,12 @@ export function bearing(from: Point, to: Point): number {
   return toDegrees(Math.atan2(to.x - from.x, from.y - to.y));
 }
 
-/** The same turn, taken the short way round: from -180 to 180. */
-export function wrapDegrees(degrees: number): number {
-  return degrees - 360 * Math.round(degrees / 360);
-}
-
 export function handTilt(landmarks: Point[]): number {
   'worklet';
   return bearing(landmarks[WRIST], landmarks[MIDDLE.base]);
 }
 
 export function palmLength(landmarks: Point[]): number {
-  'worklet';
   return distance(landmarks[WRIST], landmarks[MIDDLE.base]);
 }
 
