@@ -1,13 +1,8 @@
-import { clamp, mix } from '@/domain/numbers';
+import { clamp } from '@/domain/numbers';
 import type { Pose } from '@/types/pose';
-import { PART_KINDS } from '@/types/puppet';
+import { mixPoses } from './mixPoses';
 
 const POSE_INTERVAL_MS = 1000 / 15;
-function mixPoses(from: Pose, to: Pose, share: number): Pose {
-  const angles = { ...from.angles };
-  for (const kind of PART_KINDS) angles[kind] = mix(from.angles[kind], to.angles[kind], share);
-  return { ...(share < 0.5 ? from : to), x: mix(from.x, to.x, share), y: mix(from.y, to.y, share), angles };
-}
 
 /** The link is judged on this many poses: about eight seconds of movement. */
 const POSES_REMEMBERED = 120;

@@ -1,0 +1,47 @@
+import { useEffect, useMemo, useState } from 'react';
+import { pageNarration, readingMs, type SubtitleRoom } from '@/domain/stage/subtitles';
+import type { StageScene } from '@/types/stage';
+
+export interface Subtitles {
+  text: string;
+  /** Counts from 0. */
+  page: number;
+  pageCount: number;
+  isLastPage: boolean;
+  turnTo: (page: number) => void;
+  startAgain: () => void;
+}
+
+/** Pages turn by themselves, since the performer's hands are busy, until one is turned by hand. */
+export function useSubtitles(
+  { id: sceneId, narration }: StageScene,
+  { widthEm, lines }: SubtitleRoom,
+  isPaused: boolean,
+): Subtitles {
+  const pages = useMemo(
+    () => pageNarration(narration, { widthEm, lines }),
+    [narration, widthEm, lines],
+  );
+  const start = { sceneId, page: 0, isByHand: false };
+  const [place, setPlace] = useState(start);
+  if (place.sceneId !== sceneId) setPlace(start);
+
+  const page = Math.min(place.page, pages.length - 1);
+  const isLastPage = page === pages.length - 1;
+  const text = pages[page];
+
+  useEffect(() => {
+    if (isPaused || isLastPage || place.isByHand) return;
+    const timer = setTimeout(() => setPlace({ ...place, page: place.page + 1 }), readingMs(text));
+    return () => clearTimeout(timer);
+  }, [isPaused, isLastPage, place, text]);
+
+  return {
+    text,
+    page,
+    pageCount: pages.length,
+    isLastPage,
+    turnTo: (chosen) => setPlace({ sceneId, page: chosen, isByHand: true }),
+    startAgain: () => setPlace(start),
+  };
+}
