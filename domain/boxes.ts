@@ -7,12 +7,21 @@ export function growBox({ x, y, width, height }: Box, margin: number): Box {
 
 /** The square that reaches `reach` from a point on each side. */
 export function boxAbout({ x, y }: Point, reach: number): Box {
-  return growBox({ x, y, width: 0, height: 0 }, reach);
+  return { x: x - reach, y: y - reach, width: 2 * reach, height: 2 * reach };
 }
 
 export function boxesOverlap(a: Box, b: Box): boolean {
   return (
     a.x <= b.x + b.width && b.x <= a.x + a.width && a.y <= b.y + b.height && b.y <= a.y + a.height
+  );
+}
+
+export function boxContains(outer: Box, inner: Box): boolean {
+  return (
+    outer.x <= inner.x &&
+    outer.y <= inner.y &&
+    inner.x + inner.width <= outer.x + outer.width &&
+    inner.y + inner.height <= outer.y + outer.height
   );
 }
 

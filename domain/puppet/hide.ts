@@ -1,5 +1,6 @@
 import {
   boxAbout,
+  boxContains,
   boxesOverlap,
   itemsNear,
   joinBoxes,
@@ -10,18 +11,23 @@ import { boxAround } from '@/domain/points';
 import type { Box, Point, Shape } from '@/types/geometry';
 import type { PartArt } from '@/types/puppet';
 import { updateOpenings, type Blank, type Opening } from './openings';
-import { patchHolds, shapeHolds, toPatch, type Patch } from './patch';
+import { edgesOf, ringHolds, shapeHolds, toPatch, type Edge, type Patch } from './patch';
 import { decodePath } from './path';
 import { pieceLeftAt } from './pieces';
 import { pivotOf } from './skeleton';
+
+/** The piece on the pivot, once the openings that shape the edge are taken from the blank. */
+interface Body {
+  edge: Patch;
+  holes: Patch[];
+}
 
 /** A carved part, kept in a form that a further cut changes only near itself. */
 export interface Hide {
   blank: Blank;
   openings: Opening[];
-  /** The piece on the pivot, once the openings that shape the edge are taken from the blank. */
-  body: Patch;
-  /** The holes of the other openings, but for those in hide that has fallen away. */
+  body: Body;
+  /** Every hole, but for those in hide that has fallen away. */
   holes: Patch[];
 }
 
@@ -29,20 +35,23 @@ function edgeOpenings(openings: Opening[]): Opening[] {
   return openings.filter((opening) => opening.shapesEdge);
 }
 
-function bodyOf(blank: Blank, openings: Opening[]): Patch {
+function bodyOf(blank: Blank, openings: Opening[]): Body {
   const taken = edgeOpenings(openings)
     .sort((a, b) => (a.cuts[0].path < b.cuts[0].path ? -1 : 1))
     .flatMap((opening) => opening.shape);
-  return toPatch(pieceLeftAt(blank.pivot, blank.shape, taken));
+  const piece = pieceLeftAt(blank.pivot, blank.shape, taken);
+  return { edge: toPatch(piece.slice(0, 1)), holes: piece.slice(1).map((ring) => toPatch([ring])) };
+}
+
+function rimOf({ edge, holes }: Body): Edge[] {
+  return [edge, ...holes].flatMap(edgesOf);
 }
 
 /** The box of each stretch of one body's rim that the other body lacks. */
-function rimOnlyIn(body: Patch, other: Patch): Box[] {
-  const edgesOf = ({ shape }: Patch): Point[][] =>
-    shape.flatMap((ring) => ring.map((point, index) => [point, ring[(index + 1) % ring.length]]));
-  const keyOf = ([from, to]: Point[]): string => `${from.x} ${from.y} ${to.x} ${to.y}`;
-  const shared = new Set(edgesOf(other).map(keyOf));
-  return edgesOf(body)
+function rimOnlyIn(body: Body, other: Body): Box[] {
+  const keyOf = ([from, to]: Edge): string => `${from.x} ${from.y} ${to.x} ${to.y}`;
+  const shared = new Set(rimOf(other).map(keyOf));
+  return rimOf(body)
     .filter((edge) => !shared.has(keyOf(edge)))
     .map(boxAround);
 }
@@ -59,22 +68,23 @@ export function changedBox(before: Hide, after: Pick<Hide, 'openings' | 'body'>)
 }
 
 // The two rims do not cross, but rounding can push one corner over, so three corners vote.
-function liesIn(outer: Patch, { shape: [ring] }: Patch): boolean {
+function liesIn(outer: Patch, { shape: [ring], box }: Patch): boolean {
+  if (!boxContains(outer.box, box)) return false;
   const isInside = (third: number): boolean =>
-    patchHolds(outer, ring[Math.floor((third * ring.length) / 3)]);
+    ringHolds(outer.shape[0], ring[Math.floor((third * ring.length) / 3)]);
   const firstVote = isInside(0);
   return firstVote === isInside(1) ? firstVote : isInside(2);
 }
 
-function holesShowingNear(box: Box, body: Patch, openings: Opening[]): Patch[] {
+function holesShowingNear(box: Box, body: Body, openings: Opening[]): Patch[] {
   const inner = itemsNear(openings, box).filter((opening) => !opening.shapesEdge);
-  const holes = inner.flatMap((opening) => itemsNear(opening.holes, box));
+  const holes = [body, ...inner].flatMap((source) => itemsNear(source.holes, box));
   const fallen = new Set<Patch>();
   for (const [upper, lower] of overlappingPairs(holes)) {
     if (liesIn(upper, lower)) fallen.add(lower);
     else if (liesIn(lower, upper)) fallen.add(upper);
   }
-  return holes.filter((hole) => !fallen.has(hole) && liesIn(body, hole));
+  return holes.filter((hole) => !fallen.has(hole) && liesIn(body.edge, hole));
 }
 
 /** The same part with other cuts. Only what the added and removed cuts touch is worked out again. */
@@ -99,7 +109,7 @@ export function openHide(part: PartArt): Hide {
 
 /** The hide's outer ring and its holes, leaving out holes that lie clear of the box. */
 export function hideNear({ body, holes }: Hide, box: Box): Shape {
-  return [...body.shape, ...itemsNear(holes, box).flatMap((hole) => hole.shape)];
+  return [...body.edge.shape, ...itemsNear(holes, box).flatMap((hole) => hole.shape)];
 }
 
 export function hasHideAt(hide: Hide, point: Point): boolean {

@@ -1,4 +1,4 @@
-import { FillRule, isPositive, union } from 'clipper2-ts';
+import { FillRule, isPositive, reversePath, union } from 'clipper2-ts';
 import { itemsNear, joinBoxes, overlappingPairs } from '@/domain/boxes';
 import { boxAround } from '@/domain/points';
 import type { Point } from '@/types/geometry';
@@ -20,7 +20,7 @@ export interface Cut extends Patch {
  */
 export interface Opening extends Patch {
   cuts: Cut[];
-  /** One outer ring each. Hide inside such a ring has been cut loose. */
+  /** Its outer rings, each wound as a hole. Any hide inside one has been cut loose. */
   holes: Patch[];
   /** It crosses the outline or circles the pivot, and so decides where the hide ends. */
   shapesEdge: boolean;
@@ -30,7 +30,7 @@ function toOpening(blank: Blank, group: Cut[]): Opening {
   const cuts = [...group].sort((a, b) => (a.path < b.path ? -1 : 1));
   const rings = cuts.flatMap((cut) => cut.shape);
   const taken = { shape: union(rings, FillRule.NonZero), box: boxAround(rings.flat()) };
-  const holes = taken.shape.filter(isPositive).map((ring) => toPatch([ring]));
+  const holes = taken.shape.filter(isPositive).map((ring) => toPatch([reversePath(ring)]));
   const shapesEdge = rimsMeet(blank, taken) || holes.some((hole) => patchHolds(hole, blank.pivot));
   return { ...taken, cuts, holes, shapesEdge };
 }
@@ -51,12 +51,10 @@ function placeCuts(blank: Blank, openings: Opening[], loose: Cut[]): Opening[] {
   const reach = joinBoxes(loose.map((cut) => cut.box));
   if (!reach) return openings;
   const nearby = itemsNear(openings, reach);
-  const groups = joinGroups(
-    [...nearby.map((opening) => opening.cuts), ...loose.map((cut) => [cut])],
-    new Set(loose),
-  );
+  const settled = new Set(nearby.map((opening) => opening.cuts));
+  const groups = joinGroups([...settled, ...loose.map((cut) => [cut])], new Set(loose));
   const grown = new Set(nearby.filter((opening) => !groups.has(opening.cuts)));
-  const newGroups = [...groups].filter((group) => group.some((cut) => loose.has(cut)));
+  const newGroups = [...groups].filter((group) => !settled.has(group));
   return [
     ...openings.filter((opening) => !grown.has(opening)),
     ...newGroups.map((group) => toOpening(blank, group)),

@@ -2,7 +2,7 @@ import { isPositive, pointInPolygon, PointInPolygonResult } from 'clipper2-ts';
 import { boxAbout, boxesOverlap } from '@/domain/boxes';
 import { clamp, mix } from '@/domain/numbers';
 import { boxAround, distance } from '@/domain/points';
-import type { Box, Point, Shape } from '@/types/geometry';
+import type { Box, Point, Ring, Shape } from '@/types/geometry';
 
 /** A shape with its box, so that what lies far from it can be passed over quickly. */
 export interface Patch {
@@ -10,17 +10,20 @@ export interface Patch {
   box: Box;
 }
 
-type Edge = [from: Point, to: Point];
+export type Edge = [from: Point, to: Point];
 
 export function toPatch(shape: Shape): Patch {
   return { shape, box: boxAround(shape.flat()) };
 }
 
+export function ringHolds(ring: Ring, point: Point): boolean {
+  return pointInPolygon(point, ring) === PointInPolygonResult.IsInside;
+}
+
 export function shapeHolds(shape: Shape, point: Point): boolean {
   let winding = 0;
   for (const ring of shape) {
-    if (pointInPolygon(point, ring) !== PointInPolygonResult.IsInside) continue;
-    winding += isPositive(ring) ? 1 : -1;
+    if (ringHolds(ring, point)) winding += isPositive(ring) ? 1 : -1;
   }
   return winding !== 0;
 }
@@ -46,6 +49,10 @@ function edgesNear(shape: Shape, { x: left, y: top, width, height }: Box): Edge[
     }
   }
   return edges;
+}
+
+export function edgesOf({ shape, box }: Patch): Edge[] {
+  return edgesNear(shape, box);
 }
 
 function sideOf(from: Point, to: Point, point: Point): number {
@@ -74,7 +81,7 @@ function distanceToEdge([from, to]: Edge, point: Point): number {
 /** 0 for a point inside the patch. */
 export function distanceToPatch(patch: Patch, point: Point): number {
   if (patchHolds(patch, point)) return 0;
-  return edgesNear(patch.shape, patch.box).reduce(
+  return edgesOf(patch).reduce(
     (nearest, edge) => Math.min(nearest, distanceToEdge(edge, point)),
     Infinity,
   );
