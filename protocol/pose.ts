@@ -39,8 +39,8 @@ function roundTo(steps: number, value: number): number {
   return Math.round(value * steps) / steps;
 }
 
-/** Names the sender, holds each joint to its range, and rounds off digits that no screen shows. */
-export function stampPose(pose: SentPose, memberId: string, roleId: string): PoseMessage {
+/** Holds each joint to its range, and rounds off digits that no screen shows. */
+export function roundPose(pose: SentPose): SentPose {
   const angles: SentPose['angles'] = {};
   for (const kind of PART_KINDS) {
     const angle = pose.angles[kind];
@@ -48,8 +48,6 @@ export function stampPose(pose: SentPose, memberId: string, roleId: string): Pos
     angles[kind] = roundTo(STEPS_A_DEGREE, clamp(angle, -MAX_JOINT_DEGREES, MAX_JOINT_DEGREES));
   }
   return {
-    memberId,
-    roleId,
     t: Math.round(pose.t),
     x: roundTo(STEPS_ACROSS_STAGE, pose.x),
     y: roundTo(STEPS_ACROSS_STAGE, pose.y),
