@@ -17,7 +17,7 @@ const COMPILED_PACKAGES = [
 
 const shared = {
   // Node, with the real Skia (CanvasKit) loaded.
-  testEnvironment: '@shopify/react-native-skia/jestEnv.js',
+  testEnvironment: '<rootDir>/test/support/skiaEnvironment.js',
   transformIgnorePatterns: [
     `/node_modules/(?!(${COMPILED_PACKAGES.join('|')}))`,
     '/node_modules/react-native-(reanimated|worklets)/plugin/',

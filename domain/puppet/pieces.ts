@@ -1,4 +1,10 @@
-import { booleanOpWithPolyTree, ClipType, FillRule, PolyTree64, type PolyPath64 } from 'clipper2-ts';
+import {
+  booleanOpWithPolyTree,
+  ClipType,
+  FillRule,
+  PolyTree64,
+  type PolyPath64,
+} from 'clipper2-ts';
 import type { Point, Shape } from '@/types/geometry';
 import { shapeHolds } from './patch';
 

@@ -10,7 +10,13 @@ const BAND_MARGINS = 7;
 const WHEEL_RIM = 4.5;
 
 /** A seamed strip along a path, with a row of beads or motifs: a hem, cuff, belt or collar. */
-export function band(name: string, dye: Dye, ornament: StampId | 'beads', width: number, path: string): Panel {
+export function band(
+  name: string,
+  dye: Dye,
+  ornament: StampId | 'beads',
+  width: number,
+  path: string,
+): Panel {
   const size = width - BAND_MARGINS;
   return {
     name,

@@ -1,4 +1,21 @@
-import { at, band, blossoms, circle, join, jointWheel, lattice, leaves, motif, peonies, put, ribbon, rosette, within, type Panel, type PartDrawing } from '../kit';
+import {
+  at,
+  band,
+  blossoms,
+  circle,
+  join,
+  jointWheel,
+  lattice,
+  leaves,
+  motif,
+  peonies,
+  put,
+  ribbon,
+  rosette,
+  within,
+  type Panel,
+  type PartDrawing,
+} from '../kit';
 
 const COLLAR_ROD = at(316, 304);
 const NECK = at(300, 280);
@@ -27,10 +44,21 @@ export function torso(): PartDrawing {
       { name: 'Inner collar', area: 'M270 250 L330 250 L330 296 L302 344 L270 296 Z', dye: 'red' },
       band('Collar', 'white', 'beads', 14, 'M330 290 C322 316 312 334 300 348'),
       band('Collar', 'white', 'beads', 14, 'M270 290 C286 336 316 372 366 392'),
-      leaves('Peony', 'yellow', [[290, 412, 44, -28], [284, 438, 34, -128], [316, 438, 36, 126], [316, 420, 36, 70]]),
+      leaves('Peony', 'yellow', [
+        [290, 412, 44, -28],
+        [284, 438, 34, -128],
+        [316, 438, 36, 126],
+        [316, 420, 36, 70],
+      ]),
       ...peonies('Peony', 'red', [[300, 426, 32]]),
       band('Belt', 'black', 'coin', 26, 'M244 482 Q300 492 356 482'),
-      { name: 'Roundel', area: circle(WAIST, 46), dye: 'yellow', edge: 'seam', cuts: () => [rosette(WAIST, 11, 40, 12)] },
+      {
+        name: 'Roundel',
+        area: circle(WAIST, 46),
+        dye: 'yellow',
+        edge: 'seam',
+        cuts: () => [rosette(WAIST, 11, 40, 12)],
+      },
     ],
   };
 }
@@ -38,9 +66,23 @@ export function torso(): PartDrawing {
 function plumTree(): Panel[] {
   return [
     { name: 'Plum tree', area: ribbon(BRANCH, 11, 8, 6), dye: 'black', edge: 'seam' },
-    leaves('Plum tree', 'yellow', [[324, 690, 30, 52], [326, 736, 28, -56], [342, 784, 36, 62], [352, 842, 34, -98], [322, 648, 26, 20], [380, 836, 30, 128], [316, 800, 30, 206]]),
-    ...blossoms('Plum tree', 'white', [[318, 662, 15], [314, 784, 18]]),
-    ...blossoms('Plum tree', 'red', [[344, 728, 20], [366, 822, 23]]),
+    leaves('Plum tree', 'yellow', [
+      [324, 690, 30, 52],
+      [326, 736, 28, -56],
+      [342, 784, 36, 62],
+      [352, 842, 34, -98],
+      [322, 648, 26, 20],
+      [380, 836, 30, 128],
+      [316, 800, 30, 206],
+    ]),
+    ...blossoms('Plum tree', 'white', [
+      [318, 662, 15],
+      [314, 784, 18],
+    ]),
+    ...blossoms('Plum tree', 'red', [
+      [344, 728, 20],
+      [366, 822, 23],
+    ]),
   ];
 }
 
@@ -52,15 +94,37 @@ export function legs(): PartDrawing {
     outline: join(SKIRT, boots, soles, circle(WAIST, 50)),
     pivot: WAIST,
     panels: [
-      { name: 'Boots', area: boots, dye: 'black', cuts: () => heels.map(({ x }) => motif('cloud', at(x + 28, 964), 28)) },
+      {
+        name: 'Boots',
+        area: boots,
+        dye: 'black',
+        cuts: () => heels.map(({ x }) => motif('cloud', at(x + 28, 964), 28)),
+      },
       { name: 'Boots', area: soles, dye: 'white', edge: 'seam' },
       { name: 'Robe', area: SKIRT, dye: 'green' },
-      { name: 'Under-robe', area: UNDER_ROBE, dye: 'red', cuts: (field) => [lattice('snowflake', field, 23)] },
+      {
+        name: 'Under-robe',
+        area: UNDER_ROBE,
+        dye: 'red',
+        cuts: (field) => [lattice('snowflake', field, 23)],
+      },
       band('Robe edges', 'black', 'beads', 13, 'M274 586 C252 706 216 826 134 910'),
       band('Robe edges', 'black', 'beads', 13, 'M282 586 C286 720 284 830 276 930'),
       ...plumTree(),
-      { name: 'Waves', area: within(SKIRT, 'M120 836 C200 890 340 896 440 850 L470 960 L90 960 Z'), dye: 'yellow', edge: 'seam', cuts: (field) => [lattice('wave', field, 34)] },
-      band('Hem', 'black', 'keyFret', 25, 'M108 874 C154 918 216 926 276 929 C330 932 398 929 444 895'),
+      {
+        name: 'Waves',
+        area: within(SKIRT, 'M120 836 C200 890 340 896 440 850 L470 960 L90 960 Z'),
+        dye: 'yellow',
+        edge: 'seam',
+        cuts: (field) => [lattice('wave', field, 34)],
+      },
+      band(
+        'Hem',
+        'black',
+        'keyFret',
+        25,
+        'M108 874 C154 918 216 926 276 929 C330 932 398 929 444 895',
+      ),
       jointWheel(WAIST, 50, 12),
     ],
   };

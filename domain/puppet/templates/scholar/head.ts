@@ -1,4 +1,21 @@
-import { at, band, border, circle, fromPanels, inset, join, lattice, lobed, openFace, ribbon, rosette, slits, strands, type Panel, type PartDrawing } from '../kit';
+import {
+  at,
+  band,
+  border,
+  circle,
+  fromPanels,
+  inset,
+  join,
+  lattice,
+  lobed,
+  openFace,
+  ribbon,
+  rosette,
+  slits,
+  strands,
+  type Panel,
+  type PartDrawing,
+} from '../kit';
 
 const NECK_PIVOT = at(300, 280);
 
@@ -6,7 +23,8 @@ const PROFILE = `M330 101 C356 104 372 124 371.5 149 C371 157 369 162 370.5 168 
   C387 202 381 205 374 206 C373 210 375 213 378 216 C376 219 373 220.5 369 221.5
   C372 222.5 374.5 224 374.5 226 C373 230 368 231 367.5 235 C369 245 363 253 351 253
   C328 253 302 240 292 214 L284 150 Z`;
-const NECK = 'M274 200 L300 206 L330 246 C320 254 317 266 317 280 L283 280 C285 256 283 232 274 200 Z';
+const NECK =
+  'M274 200 L300 206 L330 246 C320 254 317 266 317 280 L283 280 C285 256 283 232 274 200 Z';
 const HAIR = `M339 102 C336 120 320 126 313 138 C306 152 314 186 305 218 C301 206 299 194 298 184 L288 200
   C288 216 286 228 281 240 C256 230 242 202 248 166 Z`;
 const EAR = 'M299 182 C296 170 280 169 279 184 C279 194 285 198 287 206 C290 213 299 211 299 203 Z';
@@ -34,8 +52,19 @@ function cap(): Panel[] {
   const jewel = lobed(at(341, 88), 13, 6);
   return [
     { name: 'Cap', area: CROWN, dye: 'black' },
-    { name: 'Cap lattice', area: inset(CROWN, 7), dye: 'green', cuts: (field) => [lattice('coin', field, 24)] },
-    { name: 'Cap', area: CAP_FRONT, dye: 'black', edge: 'seam', cuts: () => [border('cloud', 'M246 142 C266 108 290 88 328 77', 24)] },
+    {
+      name: 'Cap lattice',
+      area: inset(CROWN, 7),
+      dye: 'green',
+      cuts: (field) => [lattice('coin', field, 24)],
+    },
+    {
+      name: 'Cap',
+      area: CAP_FRONT,
+      dye: 'black',
+      edge: 'seam',
+      cuts: () => [border('cloud', 'M246 142 C266 108 290 88 328 77', 24)],
+    },
     band('Cap band', 'red', 'beads', 16, CAP_BAND),
     { name: 'Jewel', area: jewel, dye: 'yellow', cuts: () => [rosette(at(341, 88), 2, 9.5, 6)] },
   ];
@@ -43,8 +72,18 @@ function cap(): Panel[] {
 
 function streamers(): Panel[] {
   return [
-    { name: 'Streamers', area: ribbon(HIGH_STREAMER, 9, 14, 19, 22), dye: 'red', cuts: () => [border('diamond', HIGH_STREAMER, 11)] },
-    { name: 'Streamers', area: ribbon(LOW_STREAMER, 9, 14, 19, 22), dye: 'green', cuts: () => [border('diamond', LOW_STREAMER, 11)] },
+    {
+      name: 'Streamers',
+      area: ribbon(HIGH_STREAMER, 9, 14, 19, 22),
+      dye: 'red',
+      cuts: () => [border('diamond', HIGH_STREAMER, 11)],
+    },
+    {
+      name: 'Streamers',
+      area: ribbon(LOW_STREAMER, 9, 14, 19, 22),
+      dye: 'green',
+      cuts: () => [border('diamond', LOW_STREAMER, 11)],
+    },
   ];
 }
 
@@ -53,8 +92,20 @@ export function head(): PartDrawing {
     ...streamers(),
     { name: 'Neck', area: join(NECK, circle(NECK_PIVOT, 17)), dye: 'bare' },
     ...face(),
-    { name: 'Hair', area: HAIR, dye: 'black', cuts: () => [strands('M255 172 C250 196 258 218 276 230 M312 126 C274 150 264 182 282 214', 6, 1.7)] },
-    { name: 'Ear', area: EAR, dye: 'bare', cuts: () => [slits('M294 184 C288 172 279 186 292 199', 2.6)] },
+    {
+      name: 'Hair',
+      area: HAIR,
+      dye: 'black',
+      cuts: () => [
+        strands('M255 172 C250 196 258 218 276 230 M312 126 C274 150 264 182 282 214', 6, 1.7),
+      ],
+    },
+    {
+      name: 'Ear',
+      area: EAR,
+      dye: 'bare',
+      cuts: () => [slits('M294 184 C288 172 279 186 292 199', 2.6)],
+    },
     ...cap(),
   ];
   return fromPanels(NECK_PIVOT, panels);
