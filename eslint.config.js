@@ -54,6 +54,6 @@ module.exports = defineConfig([
       '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
     },
   },
-  { files: ['dev/**', 'scripts/**', 'server/main.ts'], rules: { 'no-console': 'off' } },
+  { files: ['dev/**', 'scripts/**', 'server/**'], rules: { 'no-console': 'off' } },
   { files: ['**/*.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
 ]);

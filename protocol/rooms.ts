@@ -25,7 +25,8 @@ export const REQUEST_SCHEMAS = {
   /** `ready: false` says that the member is loading again, as when new art arrives. */
   'room:ready': z.object({ ready: z.boolean().default(true) }),
   'room:start': z.object({}),
-  'room:scene': z.object({ sceneId: idSchema }),
+  /** `isCurtainDown` says that the play has reached its end in that scene. The room stays open. */
+  'room:scene': z.object({ sceneId: idSchema, isCurtainDown: z.boolean().default(false) }),
   'room:remove': z.object({ memberId: idSchema }),
   'room:leave': z.object({}),
 };
@@ -53,13 +54,14 @@ export interface RoomState {
   hostId: string;
   state: 'lobby' | 'performing' | 'ended';
   currentSceneId: string;
+  isCurtainDown: boolean;
   /** In the order they came in, so the host is first. */
   members: RoomMember[];
   /** The script's roles. `puppetId` is the puppet that plays now, which may be its player's own. */
   roles: ScriptSnapshot['roles'];
   assetIds: string[];
   /** By asset id, a number that changes when the asset is replaced. */
-  assetVersions?: Record<string, number>;
+  assetVersions: Record<string, number>;
 }
 
 export const END_MESSAGES = {
@@ -72,8 +74,8 @@ export const END_MESSAGES = {
 export type EndReason = keyof typeof END_MESSAGES;
 
 export interface RoomEnded {
-  code?: string;
-  reason?: EndReason;
+  code: string;
+  reason: EndReason;
 }
 
 export type ClientEvents = {

@@ -45,3 +45,12 @@ export const scriptSnapshotSchema = z.object({
 });
 
 export type ScriptSnapshot = z.infer<typeof scriptSnapshotSchema>;
+
+export function scenesInOrder({ scenes }: ScriptSnapshot): ScriptSnapshot['scenes'] {
+  return [...scenes].sort((a, b) => a.order - b.order);
+}
+
+/** The ids that the host's art goes under: each role's puppet, and each scene. */
+export function artIdsOf({ roles, scenes }: ScriptSnapshot): string[] {
+  return [...roles.flatMap(({ puppetId }) => puppetId ?? []), ...scenes.map(({ id }) => id)];
+}
