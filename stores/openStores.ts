@@ -1,8 +1,9 @@
+import { createRoomServer } from '@/api/rooms/roomServer';
 import { createServerClient } from '@/api/serverClient';
 import type { Services } from '@/types/services';
 import { createBackdropStore, type BackdropStore } from './backdropStore';
 import { openPuppetStore, type PuppetStore } from './puppetStore';
-import { createRoomStore, type RoomStore } from './roomStore';
+import { createRoomStore, type RoomStore } from './room/roomStore';
 import { createSaveStore, type SaveStore } from './saveStore';
 import { openScriptStore, type ScriptStore } from './scriptStore';
 import { openSettingsStore, type SettingsStore } from './settingsStore';
@@ -29,6 +30,6 @@ export async function openStores(services: Services): Promise<Stores> {
     openTakeStore(services, saves),
   ]);
   const backdrops = createBackdropStore(services, server, scripts);
-  const room = createRoomStore(services, server, puppets);
+  const room = createRoomStore(createRoomServer(server), puppets, services.files);
   return { saves, settings, puppets, scripts, backdrops, takes, room };
 }
