@@ -1,6 +1,6 @@
 import { paintCloth } from '@/drawing/cloth';
 import type { Box, Size } from '@/types/geometry';
-import type { SkCanvas } from '@shopify/react-native-skia';
+import { ClipOp, Skia, type SkCanvas } from '@shopify/react-native-skia';
 
 /** Paints its subject as large as fits in a frame. */
 export type Painter = (canvas: SkCanvas, frame: Box) => void;
@@ -51,5 +51,19 @@ export function onCloth(paint: Painter): Painter {
     paintCloth(canvas, frame);
     canvas.restore();
     paint(canvas, frame);
+  };
+}
+
+/** Leaves the corners of a square frame clear. */
+export function inDisc(paint: Painter): Painter {
+  return (canvas, frame) => {
+    canvas.save();
+    canvas.clipRRect(
+      Skia.RRectXY(frame, frame.width / 2, frame.height / 2),
+      ClipOp.Intersect,
+      true,
+    );
+    paint(canvas, frame);
+    canvas.restore();
   };
 }

@@ -2,15 +2,20 @@ import { boxAround } from '@/domain/points';
 import { decodePath } from '@/domain/puppet/path';
 import { posedBox } from '@/domain/puppet/posing';
 import { FIGURE_SIZE, REST_POSE } from '@/domain/puppet/skeleton';
+import { barePart } from '@/domain/puppet/templates';
 import { bakeFigure, bakePart, disposeFigure } from '@/drawing/bakeFigure';
 import { disposing } from '@/drawing/disposing';
 import { paintFigure } from '@/drawing/paintFigure';
 import { paintImage } from '@/drawing/paintImage';
+import { toSkiaPath } from '@/drawing/skiaPath';
 import type { Box } from '@/types/geometry';
 import type { Facing, JointAngles, Pose } from '@/types/pose';
-import type { PartArt } from '@/types/puppet';
-import { BlendMode, Skia, type SkCanvas } from '@shopify/react-native-skia';
+import type { PartArt, PartKind } from '@/types/puppet';
+import type { Template } from '@/types/template';
+import { BlendMode, PaintStyle, Skia, type SkCanvas } from '@shopify/react-native-skia';
 import { showing, type Painter } from './picture';
+
+const NEEDLE = { color: '#5A2E10', widthUnits: 8 };
 
 interface Actor {
   parts: PartArt[];
@@ -46,7 +51,7 @@ export function scene(...actors: Actor[]): Painter {
   });
 }
 
-export function paintAgainstLight(canvas: SkCanvas, part: PartArt, scale: number): void {
+function paintAgainstLight(canvas: SkCanvas, part: PartArt, scale: number): void {
   disposing((temporary) => {
     const { image, box } = bakePart(part, FIGURE_SIZE * scale);
     const paint = temporary(Skia.Paint());
@@ -55,7 +60,29 @@ export function paintAgainstLight(canvas: SkCanvas, part: PartArt, scale: number
   });
 }
 
-export function boxOf(part: PartArt): Box {
+/** An uncut part with its guides scratched on. */
+export function paintTracing(
+  canvas: SkCanvas,
+  template: Template,
+  kind: PartKind,
+  scale: number,
+): void {
+  paintAgainstLight(canvas, barePart(template, kind), scale);
+  const guides = template.parts()[kind].guides();
+  disposing((temporary) => {
+    const needle = temporary(Skia.Paint());
+    needle.setStyle(PaintStyle.Stroke);
+    needle.setStrokeWidth(NEEDLE.widthUnits);
+    needle.setColor(Skia.Color(NEEDLE.color));
+    canvas.drawPath(temporary(toSkiaPath(guides.flatMap(({ cuts }) => cuts.flat()))), needle);
+  });
+}
+
+export function undyed(part: PartArt): PartArt {
+  return { ...part, fills: [] };
+}
+
+function boxOf(part: PartArt): Box {
   return boxAround(decodePath(part.outlinePath).flat());
 }
 

@@ -11,6 +11,8 @@ import { renderImage } from '@/drawing/renderImage';
 import { PART_KINDS } from '@/types/puppet';
 import sharp from 'sharp';
 import { z } from 'zod';
+import { appPictures } from './appPictures';
+import { lessonPictures } from './lessonPictures';
 import { onCloth, padded, type Picture } from './picture';
 import { piece, scene } from './subjects';
 import { templateIndex, templatePictures } from './templatePictures';
@@ -30,6 +32,8 @@ function render({ size, paint }: Picture, density: number): ReturnType<typeof sh
 
 async function writePicture(picture: Picture): Promise<void> {
   const image = render(picture, OVERSAMPLING);
+  // The App Store refuses an icon that has an alpha channel.
+  if ((await image.stats()).isOpaque) image.removeAlpha();
   const packed = picture.file.endsWith('.png')
     ? image.png({ palette: true })
     : image.webp({ quality: 80, smartSubsample: true });
@@ -39,7 +43,8 @@ async function writePicture(picture: Picture): Promise<void> {
 }
 
 export async function writeAllPictures(): Promise<void> {
-  for (const picture of templatePictures()) await writePicture(picture);
+  const pictures = [...templatePictures(), ...appPictures(), ...lessonPictures()];
+  for (const picture of pictures) await writePicture(picture);
   await writeFile('assets/templates/index.ts', templateIndex());
 }
 
