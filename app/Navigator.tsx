@@ -4,7 +4,7 @@ import {
   type NativeStackNavigationOptions,
 } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
-import { colors } from '@/styles/theme';
+import { colors, ORIENTATIONS } from '@/styles/theme';
 import type { StackRoutes } from '@/types/navigation';
 import { LessonScreen } from './learn/LessonScreen';
 import { RoomEntryScreen } from './room/RoomEntryScreen';
@@ -34,7 +34,7 @@ const CANVAS: NativeStackNavigationOptions = { gestureEnabled: false };
 
 const SHOW: NativeStackNavigationOptions = {
   ...CANVAS,
-  orientation: 'landscape',
+  orientation: ORIENTATIONS.sideways,
   animation: 'fade',
   autoHideHomeIndicator: true,
   contentStyle: { backgroundColor: colors.night },
@@ -43,7 +43,7 @@ const SHOW: NativeStackNavigationOptions = {
 export function Navigator(): ReactElement {
   return (
     <NavigationContainer theme={THEME}>
-      <Stack.Navigator screenOptions={{ headerShown: false, orientation: 'portrait_up' }}>
+      <Stack.Navigator screenOptions={{ headerShown: false, orientation: ORIENTATIONS.upright }}>
         <Stack.Screen name="Tabs" component={Tabs} />
         <Stack.Screen name="Lesson" component={LessonScreen} />
         <Stack.Screen name="Templates" component={TemplatesScreen} />
@@ -57,11 +57,7 @@ export function Navigator(): ReactElement {
         <Stack.Screen name="RoomLobby" component={RoomLobbyScreen} />
         <Stack.Screen name="RoomShow" component={RoomShowScreen} options={SHOW} />
         <Stack.Screen name="Settings" component={SettingsScreen} />
-        <Stack.Screen
-          name="CameraTest"
-          component={CameraTestScreen}
-          options={{ orientation: 'all' }}
-        />
+        <Stack.Screen name="CameraTest" component={CameraTestScreen} />
         <Stack.Screen name="Privacy" component={PrivacyScreen} />
       </Stack.Navigator>
     </NavigationContainer>

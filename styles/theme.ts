@@ -23,6 +23,8 @@ export const colors = {
   nightPanel: 'rgba(26, 16, 11, 0.82)',
   onNight: '#FFF6E5',
   onNightQuiet: '#CDBBA5',
+  curtain: '#8E1D12',
+  curtainFold: '#4A120B',
 } as const;
 
 export const space = { xs: 4, sm: 8, md: 12, lg: 16, xl: 20, xxl: 30 } as const;
@@ -31,6 +33,12 @@ export const radii = { sm: 10, md: 14, lg: 20, round: 999 } as const;
 
 /** The least width and height of anything that can be tapped. */
 export const TOUCH_SIZE = 44;
+
+/**
+ * Only one of the two landscapes is used. A camera frame does not say which of them the screen is
+ * in, and a wrong guess would read every hand upside down.
+ */
+export const ORIENTATIONS = { upright: 'portrait_up', sideways: 'landscape_right' } as const;
 
 export const DISPLAY_FONT = 'Fraunces_700Bold';
 

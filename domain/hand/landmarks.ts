@@ -14,6 +14,14 @@ export const LITTLE = { base: 17, tip: 20 };
 
 export type Finger = typeof INDEX;
 
+/** Each pair of landmarks that a bone joins. */
+export const HAND_BONES = [THUMB, INDEX, MIDDLE, RING, LITTLE].flatMap(({ base, tip }) => [
+  [WRIST, base],
+  [base, base + 1],
+  [base + 1, base + 2],
+  [base + 2, tip],
+]);
+
 /** Degrees clockwise from straight up. The points must be in pixels, or the angle is skewed. */
 export function bearing(from: Point, to: Point): number {
   'worklet';
