@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { RoundButton } from '@/components/common/RoundButton';
+import { STAGE_ASPECT } from '@/domain/stage/layout';
 import { colors, space } from '@/styles/theme';
 import { PictureOption } from './PictureOption';
 
@@ -28,7 +29,7 @@ export function BackdropGrid({
           <PictureOption
             label={`${label} ${index + 1}`}
             path={path}
-            aspectRatio={1.5}
+            aspectRatio={STAGE_ASPECT}
             isSelected={index === selectedIndex}
             onPress={() => onChoose(index)}
           />

@@ -8,8 +8,7 @@ import { RowCard } from '@/components/common/RowCard';
 import { StoredPicture } from '@/components/common/StoredPicture';
 import { useStores } from '@/context/AppContext';
 import { whyNotPerformable } from '@/domain/script/casting';
-import { selectedBackdropPath, titleOf } from '@/domain/script/display';
-import { countOf } from '@/domain/text';
+import { coverPathOf, sizeOf, titleOf } from '@/domain/script/display';
 import { useAppNavigation } from '@/hooks/common/useAppNavigation';
 import { space } from '@/styles/theme';
 import type { Script } from '@/types/script';
@@ -42,15 +41,19 @@ export function ScriptPicker({ selectedId, onPick }: ScriptPickerProps): ReactEl
     <View style={styles.list}>
       {scripts.map((script) => {
         const problem = whyNotPerformable(script, puppets);
-        const size = `${countOf(script.roles.length, 'role')}, ${countOf(script.scenes.length, 'scene')}`;
-        const cover = script.scenes.map(selectedBackdropPath).find(Boolean) ?? null;
         return (
           <RowCard
             key={script.id}
             name={titleOf(script)}
-            detail={problem ?? size}
+            detail={problem ?? sizeOf(script)}
             detailTone={problem ? 'accentInk' : 'quiet'}
-            leading={<StoredPicture isTile path={cover} icon="script-text-outline" />}
+            leading={
+              <StoredPicture
+                isTile
+                path={coverPathOf(script, puppets)}
+                icon="script-text-outline"
+              />
+            }
             isSelected={selectedId === undefined ? undefined : !problem && script.id === selectedId}
             onPress={problem ? undefined : () => onPick(script)}
             trailing={

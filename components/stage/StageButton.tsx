@@ -7,13 +7,19 @@ import { colors, radii, TOUCH_SIZE } from '@/styles/theme';
 
 export const STAGE_BUTTON_WIDTH = 56;
 
+const LOOKS = {
+  plain: { ground: colors.nightRaised, tone: 'onNight' },
+  accent: { ground: colors.accent, tone: 'ink' },
+  alarm: { ground: colors.danger, tone: 'onNight' },
+} as const;
+
 interface StageButtonProps {
   icon: IconName;
   /** One short word under the icon. */
   caption: string;
   /** What a screen reader says, when the caption is not enough. */
   label?: string;
-  isAlight?: boolean;
+  look?: keyof typeof LOOKS;
   onPress: () => void;
 }
 
@@ -22,13 +28,13 @@ export function StageButton({
   icon,
   caption,
   label = caption,
-  isAlight,
+  look = 'plain',
   onPress,
 }: StageButtonProps): ReactElement {
   return (
     <Tappable label={label} onPress={onPress} style={styles.button}>
-      <View style={[styles.disc, isAlight && styles.alight]}>
-        <Icon name={icon} tone="onNight" />
+      <View style={[styles.disc, { backgroundColor: LOOKS[look].ground }]}>
+        <Icon name={icon} tone={LOOKS[look].tone} />
       </View>
       <AppText variant="caption" tone="onNightQuiet" numberOfLines={1} adjustsFontSizeToFit>
         {caption}
@@ -45,7 +51,5 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radii.round,
-    backgroundColor: colors.nightRaised,
   },
-  alight: { backgroundColor: colors.danger },
 });

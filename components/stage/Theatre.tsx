@@ -1,51 +1,128 @@
-import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
-import { AppText } from '@/components/common/AppText';
-import { PillButton } from '@/components/common/PillButton';
-import type { Pose } from '@/types/pose';
-import type { CastMember, Direction, PoseReader, StageScene } from '@/types/stage';
-import { StageButton } from './StageButton';
+import { useKeepAwake } from 'expo-keep-awake';
+import { StatusBar } from 'expo-status-bar';
+import { useRef, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
+import { Caption } from '@/components/common/Caption';
+import { Measured } from '@/components/common/Measured';
+import { useAppNavigation } from '@/hooks/common/useAppNavigation';
+import { usePerformer, type Performer } from '@/hooks/stage/usePerformer';
+import { useTakeRecorder } from '@/hooks/stage/useTakeRecorder';
+import { colors, space } from '@/styles/theme';
+import type { Size } from '@/types/geometry';
+import type { Show } from '@/types/stage';
+import { ChoiceCards } from './ChoiceCards';
+import { Cloth } from './Cloth';
+import { ControlButtons } from './ControlButtons';
+import { Curtain } from './Curtain';
+import { PerformerCamera } from './PerformerCamera';
+import { Proscenium } from './Proscenium';
+import { STAGE_BUTTON_WIDTH, StageButton } from './StageButton';
+import { SubtitleStrip } from './SubtitleStrip';
 
-export interface TheatreProps {
-  /** The play's title, which names its takes. */
-  title: string;
-  /** The roles stand on the stage in this order. */
-  cast: CastMember[];
-  scene: StageScene;
-  myRoleId: string | null;
-  /** Null for a guest, who watches the host choose. */
-  direction: Direction | null;
-  /** Closes the curtains on "The End", with these buttons under it. */
-  ending?: ReactNode;
-  /** Called with my puppet's pose at every display frame. */
-  onPose?: (pose: Pose) => void;
-  /** Called for every other role at every display frame. */
-  readPose?: PoseReader;
-  /** Called by Leave and by Android's back button. */
-  onLeave: () => void;
-  /** Up to two more `StageButton`s. */
-  buttons?: ReactNode;
+interface TheatreProps {
+  show: Show;
+  /** What stands under "The End". */
+  ending: ReactNode;
+  /** One more `StageButton`. */
+  button?: ReactNode;
   /** Banners and dialogs, over everything else. */
   children?: ReactNode;
 }
 
+function hintFor({ scene, direction }: Show, { control, hand }: Performer): string | null {
+  const isBranching = scene.branches.length > 0;
+  if (isBranching && !direction) return 'The host is choosing';
+  if (control !== 'hand') return null;
+  if (hand.isResting) return 'No hand seen. Raise an open hand to the camera.';
+  return isBranching ? 'Lift your hand to a card, and hold it there' : null;
+}
+
 /** The whole show, alone or in a room. */
-export function Theatre({
-  scene,
-  direction,
-  ending,
-  onLeave,
-  buttons,
-  children,
-}: TheatreProps): ReactElement {
+export function Theatre({ show, ending, button, children }: TheatreProps): ReactElement {
+  const { cast, scene, direction, isOver } = show;
+  const navigation = useAppNavigation();
+  const performer = usePerformer(cast, show.myRoleId, isOver);
+  const pictureRef = useRef<View>(null);
+  const take = useTakeRecorder(pictureRef, show.title, isOver);
+  const isBranching = scene.branches.length > 0;
+  const caption = take.news ?? (isOver ? null : hintFor(show, performer));
+  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
+
+  const renderCloth = (size: Size): ReactElement => (
+    <>
+      <Cloth
+        size={size}
+        cast={cast}
+        backdrop={scene.backdrop}
+        performer={performer}
+        company={show.company}
+        pictureRef={pictureRef}
+      />
+      {isBranching && !isOver && (
+        <ChoiceCards
+          key={scene.id}
+          branches={scene.branches}
+          cloth={size}
+          cursor={
+            direction && performer.control === 'hand' && !performer.areGesturesShown
+              ? performer.hand.cursor
+              : null
+          }
+          onChoose={direction?.onChoose}
+        />
+      )}
+      {isOver && <Curtain>{ending}</Curtain>}
+      {caption && <Caption text={caption} />}
+    </>
+  );
+
   return (
-    <View>
-      <StageButton icon="close" caption="Leave" onPress={onLeave} />
-      {buttons}
-      <AppText tone="onNight">{scene.narration}</AppText>
-      {direction && <PillButton label="Next" onPress={direction.onNext} />}
-      {ending}
+    <View style={styles.house}>
+      <StatusBar hidden />
+      <SafeAreaView style={styles.row}>
+        <View style={styles.wing}>
+          <StageButton icon="close" caption="Leave" onPress={navigation.goBack} />
+          {!isOver && (
+            <StageButton
+              icon={take.isRecording ? 'stop' : 'record-circle-outline'}
+              caption={take.isRecording ? 'Stop' : 'Record'}
+              label={take.isRecording ? 'Stop recording' : 'Record take'}
+              look={take.isRecording ? 'alarm' : 'plain'}
+              onPress={take.toggle}
+            />
+          )}
+          {button}
+        </View>
+        <View style={styles.middle}>
+          <Measured>{(room) => <Proscenium room={room}>{renderCloth}</Proscenium>}</Measured>
+          <SubtitleStrip
+            scene={isOver ? { ...scene, narration: '' } : scene}
+            isPaused={performer.areGesturesShown}
+          />
+        </View>
+        <View style={styles.wing}>
+          <ControlButtons performer={performer} />
+          <View style={styles.middle} />
+          {direction && !isBranching && !isOver && (
+            <StageButton
+              icon="chevron-right"
+              caption="Next"
+              look="accent"
+              onPress={direction.onNext}
+            />
+          )}
+        </View>
+      </SafeAreaView>
+      <PerformerCamera performer={performer} />
       {children}
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  house: { flex: 1, backgroundColor: colors.night },
+  row: { flex: 1, flexDirection: 'row', gap: space.xs, padding: space.xs },
+  wing: { width: STAGE_BUTTON_WIDTH, gap: space.md, paddingVertical: space.sm },
+  middle: { flex: 1 },
+});

@@ -1,5 +1,5 @@
 import type { Facing, Pose } from '@/types/pose';
-import { type Heading, walkTo } from './heading';
+import { type Heading, opposite, walkTo } from './heading';
 import { mixPoses } from './mixPoses';
 import { stepSwing, stillSwing, withSwing } from './swing';
 
@@ -11,6 +11,8 @@ export interface Rods {
   /** Heads for a pose, to be there when the next is due. The pose's own facing is ignored. */
   aim: (pose: Pose, dueInMs: number) => void;
   face: (facing: Facing) => void;
+  /** Turns round on the spot. A bow turns with it. */
+  turn: () => void;
   /** The pose that it is heading for. */
   aimed: () => Pose;
   /** Moves on by one display frame, and gives the pose to show. */
@@ -35,6 +37,10 @@ export function createRods(start: Pose): Rods {
       heading = { facing, furthestX: target.x };
     },
 
+    turn() {
+      heading = { facing: opposite(heading.facing), furthestX: target.x };
+      target = { ...target, angles: { ...target.angles, torso: -target.angles.torso } };
+    },
     aimed: () => ({ ...target, facing: heading.facing }),
 
     step(elapsedMs) {

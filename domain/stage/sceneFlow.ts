@@ -1,4 +1,5 @@
 import type { Scene } from '@/types/script';
+import type { Direction } from '@/types/stage';
 
 type LinkedScene = Pick<Scene, 'id' | 'branches'>;
 
@@ -22,4 +23,24 @@ export function sceneAfter<Linked extends LinkedScene>(
   const following = scenes.findIndex(({ id }) => id === sceneId) + 1;
   if (following === scenes.length || opensAnotherPath(scenes, following)) return null;
   return scenes[following];
+}
+
+export interface PlaceInPlay {
+  sceneId: string;
+  isCurtainDown: boolean;
+}
+
+export function directionOf(
+  scenes: LinkedScene[],
+  sceneId: string,
+  goTo: (place: PlaceInPlay) => void,
+): Direction {
+  return {
+    onNext() {
+      const next = sceneAfter(scenes, sceneId);
+      goTo({ sceneId: next?.id ?? sceneId, isCurtainDown: !next });
+    },
+    onChoose: (targetSceneId) => goTo({ sceneId: targetSceneId, isCurtainDown: false }),
+    onPlayAgain: () => goTo({ sceneId: scenes[0].id, isCurtainDown: false }),
+  };
 }

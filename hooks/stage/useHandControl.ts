@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 import { useStore } from 'zustand';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { useStores } from '@/context/AppContext';
@@ -21,7 +21,7 @@ interface HandState {
 /** It changes at every camera frame: subscribe to it, and render only from `isResting`. */
 export type HandCursor = StoreApi<HandState>;
 
-interface HandControl {
+export interface HandControl {
   cursor: HandCursor;
   isResting: boolean;
   onSighting: (sighting: HandSighting) => void;
@@ -35,16 +35,17 @@ export function useHandControl(rods: Rods, home: Pose): HandControl {
     createStore<HandState>(() => ({ point: null, isResting: true, timeMs: 0 })),
   );
 
-  return {
-    cursor,
-    isResting: useStore(cursor, (hand) => hand.isResting),
-
-    onSighting(sighting) {
+  // The camera rebuilds its frame processor whenever this is another function.
+  const onSighting = useCallback(
+    (sighting: HandSighting) => {
       const { pose, isResting, cursor: point } = mapper.step(sighting);
       const gapMs = sighting.timeMs - cursor.getState().timeMs;
       rods.aim(pose, clamp(gapMs, 0, SLOWEST_CAMERA_FRAME_MS));
       if (isResting) rods.face(home.facing);
       cursor.setState({ point, isResting, timeMs: sighting.timeMs });
     },
-  };
+    [mapper, cursor, rods, home],
+  );
+
+  return { cursor, isResting: useStore(cursor, (hand) => hand.isResting), onSighting };
 }

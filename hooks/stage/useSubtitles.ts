@@ -2,19 +2,18 @@ import { useEffect, useMemo, useState } from 'react';
 import { pageNarration, readingMs, type SubtitleRoom } from '@/domain/stage/subtitles';
 import type { StageScene } from '@/types/stage';
 
-export interface Subtitles {
+interface Subtitles {
   text: string;
   /** Counts from 0. */
   page: number;
   pageCount: number;
-  isLastPage: boolean;
-  turnTo: (page: number) => void;
-  startAgain: () => void;
+  /** After the last page comes the first. */
+  turn: () => void;
 }
 
 /** Pages turn by themselves, since the performer's hands are busy, until one is turned by hand. */
 export function useSubtitles(
-  { id: sceneId, narration }: StageScene,
+  { narration }: StageScene,
   { widthEm, lines }: SubtitleRoom,
   isPaused: boolean,
 ): Subtitles {
@@ -22,9 +21,9 @@ export function useSubtitles(
     () => pageNarration(narration, { widthEm, lines }),
     [narration, widthEm, lines],
   );
-  const start = { sceneId, page: 0, isByHand: false };
+  const start = { narration, page: 0, isByHand: false };
   const [place, setPlace] = useState(start);
-  if (place.sceneId !== sceneId) setPlace(start);
+  if (place.narration !== narration) setPlace(start);
 
   const page = Math.min(place.page, pages.length - 1);
   const isLastPage = page === pages.length - 1;
@@ -40,8 +39,6 @@ export function useSubtitles(
     text,
     page,
     pageCount: pages.length,
-    isLastPage,
-    turnTo: (chosen) => setPlace({ sceneId, page: chosen, isByHand: true }),
-    startAgain: () => setPlace(start),
+    turn: () => setPlace({ narration, page: isLastPage ? 0 : page + 1, isByHand: true }),
   };
 }

@@ -30,12 +30,17 @@ function newsOf(phase: Phase, frames: number): string | null {
 }
 
 /** Snapshots `stageRef`'s view, which must hold the stage's canvas and nothing else. */
-export function useTakeRecorder(stageRef: RefObject<View | null>, title: string): TakeRecorder {
+export function useTakeRecorder(
+  stageRef: RefObject<View | null>,
+  title: string,
+  isShowOver: boolean,
+): TakeRecorder {
   const { captureView } = useServices();
   const { takes } = useStores();
   const [phase, setPhase] = useState<Phase>('idle');
   const [frames, setFrames] = useState(0);
   const isRecording = phase === 'recording';
+  if (isRecording && isShowOver) setPhase('stopped');
 
   useEffect(() => {
     const stage = stageRef.current;
