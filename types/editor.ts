@@ -1,6 +1,20 @@
 import type { Point, Shape } from './geometry';
+import type { MotifId, StampId } from './template';
 
-export type EditorStep = 'carving' | 'colouring';
+export type ToolId =
+  'outline' | 'trace' | 'knife' | 'punch' | 'lattice' | 'mend' | 'fill' | 'brush';
+
+export const TOOL_SIZES = ['fine', 'medium', 'broad'] as const;
+export type ToolSize = (typeof TOOL_SIZES)[number];
+
+/** The tool in hand, and all that can be chosen for it. */
+export interface Kit {
+  tool: ToolId;
+  size: ToolSize;
+  stamp: StampId;
+  lattice: MotifId;
+  dye: string;
+}
 
 /** Where figure space lies on the canvas: a point shows at `point * scale + (x, y)`. */
 export interface Viewport extends Point {
@@ -19,5 +33,4 @@ export type Tip =
   | { kind: 'blade'; width: number }
   | { kind: 'stamp'; shape: Shape }
   | { kind: 'dye'; width: number; color: string }
-  | { kind: 'loop' }
-  | { kind: 'pointer' };
+  | { kind: 'pencil' };

@@ -24,14 +24,9 @@ export function noTouches(viewport: Viewport): Touches {
   return { fingers: [], line: [], viewport };
 }
 
-function without(fingers: Finger[], others: Finger[]): Finger[] {
+/** `down` is every finger on the canvas. A second one drops the line that the first has drawn. */
+export function land({ viewport }: Touches, down: Finger[]): Touches {
   'worklet';
-  return fingers.filter((finger) => !others.some(({ id }) => id === finger.id));
-}
-
-export function land({ fingers, viewport }: Touches, landed: Finger[]): Touches {
-  'worklet';
-  const down = [...without(fingers, landed), ...landed];
   const line = down.length === 1 ? [toFigure(viewport, down[0])] : [];
   return { fingers: down, line, viewport };
 }
@@ -51,5 +46,6 @@ export function move(touches: Touches, moved: Finger[], framing: Framing): Touch
 
 export function lift({ fingers, viewport }: Touches, lifted: Finger[]): Touches {
   'worklet';
-  return { fingers: without(fingers, lifted), line: [], viewport };
+  const stillDown = fingers.filter((finger) => !lifted.some(({ id }) => id === finger.id));
+  return { fingers: stillDown, line: [], viewport };
 }

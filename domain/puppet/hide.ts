@@ -8,6 +8,7 @@ import {
 } from '@/domain/boxes';
 import { changedItems } from '@/domain/lists';
 import { boxAround } from '@/domain/points';
+import { remember } from '@/domain/remember';
 import type { Box, Point, Shape } from '@/types/geometry';
 import type { PartArt } from '@/types/puppet';
 import { updateOpenings, type Blank, type Opening } from './openings';
@@ -88,7 +89,7 @@ function holesShowingNear(box: Box, body: Body, openings: Opening[]): Patch[] {
 }
 
 /** The same part with other cuts. Only what the added and removed cuts touch is worked out again. */
-export function recarve(hide: Hide, cutPaths: string[]): Hide {
+function recarve(hide: Hide, cutPaths: string[]): Hide {
   const { blank } = hide;
   const openings = updateOpenings(blank, hide.openings, cutPaths);
   const edgeChanges = changedItems(edgeOpenings(hide.openings), edgeOpenings(openings));
@@ -102,9 +103,26 @@ export function recarve(hide: Hide, cutPaths: string[]): Hide {
   return { blank, openings, body, holes };
 }
 
-export function openHide(part: PartArt): Hide {
+function openHide(part: PartArt): Hide {
   const blank = { ...toPatch(decodePath(part.outlinePath)), pivot: pivotOf(part) };
   return recarve({ blank, openings: [], body: bodyOf(blank, []), holes: [] }, part.cutPaths);
+}
+
+const knownHides = new WeakMap<PartArt, Hide>();
+
+/** Worked out once for each state of a part, and shared by the editor and every picture of it. */
+export function hideOf(part: PartArt): Hide {
+  return remember(knownHides, part, () => openHide(part));
+}
+
+/** The part with other cuts or dyes. Its hide follows from the one before, which is far quicker. */
+export function rework<Part extends PartArt>(
+  part: Part,
+  work: Partial<Pick<PartArt, 'cutPaths' | 'fills'>>,
+): Part {
+  const reworked = { ...part, ...work };
+  knownHides.set(reworked, work.cutPaths ? recarve(hideOf(part), work.cutPaths) : hideOf(part));
+  return reworked;
 }
 
 /** The hide's outer ring and its holes, leaving out holes that lie clear of the box. */
@@ -118,6 +136,6 @@ export function hasHideAt(hide: Hide, point: Point): boolean {
 
 /** The one piece of a carved part that hangs from its pivot: its outer ring, then its holes. */
 export function remainingHide(part: PartArt): Shape {
-  const hide = openHide(part);
+  const hide = hideOf(part);
   return hideNear(hide, hide.blank.box);
 }

@@ -1,5 +1,5 @@
 import { isPositive, pointInPolygon, PointInPolygonResult } from 'clipper2-ts';
-import { boxAbout, boxesOverlap } from '@/domain/boxes';
+import { boxAbout, boxesOverlap, itemsNear } from '@/domain/boxes';
 import { clamp, mix } from '@/domain/numbers';
 import { boxAround, distance } from '@/domain/points';
 import type { Box, Point, Ring, Shape } from '@/types/geometry';
@@ -55,6 +55,11 @@ export function edgesOf({ shape, box }: Patch): Edge[] {
   return edgesNear(shape, box);
 }
 
+/** Whether a patch's rim runs through a box. A long slanting edge may count when it only runs by. */
+export function rimEnters({ shape }: Patch, box: Box): boolean {
+  return edgesNear(shape, box).length > 0;
+}
+
 function sideOf(from: Point, to: Point, point: Point): number {
   return (to.x - from.x) * (point.y - from.y) - (to.y - from.y) * (point.x - from.x);
 }
@@ -85,4 +90,17 @@ export function distanceToPatch(patch: Patch, point: Point): number {
     (nearest, edge) => Math.min(nearest, distanceToEdge(edge, point)),
     Infinity,
   );
+}
+
+/** Undefined when none lies within reach. */
+export function nearestPatch<Item extends Patch>(
+  patches: Item[],
+  point: Point,
+  reach: number,
+): Item | undefined {
+  return itemsNear(patches, boxAbout(point, reach))
+    .map((patch) => ({ patch, gap: distanceToPatch(patch, point) }))
+    .filter(({ gap }) => gap <= reach)
+    .sort((a, b) => a.gap - b.gap)
+    .at(0)?.patch;
 }

@@ -23,6 +23,14 @@ export const PARENT_KINDS: Record<PartKind, PartKind | null> = {
   legs: 'torso',
 };
 
+/** The same part of the other arm. */
+export const TWIN_KINDS: Partial<Record<PartKind, PartKind>> = {
+  upperArmL: 'upperArmR',
+  upperArmR: 'upperArmL',
+  forearmL: 'forearmR',
+  forearmR: 'forearmL',
+};
+
 export const PART_NAMES: Record<PartKind, string> = {
   head: 'Head',
   torso: 'Torso',

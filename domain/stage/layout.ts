@@ -1,7 +1,7 @@
 import { mix } from '@/domain/numbers';
 import { FIGURE_SIZE } from '@/domain/puppet/skeleton';
 import type { Viewport } from '@/types/editor';
-import type { Point, Size } from '@/types/geometry';
+import type { Box, Point, Size } from '@/types/geometry';
 
 /** The cloth has this shape on every phone, so that everyone in a room sees the same show. */
 export const STAGE_ASPECT = 2;
@@ -20,6 +20,22 @@ export const SHOW_STAGING: Staging = {
   middle: { from: 0.1, to: 0.9 },
   feet: { from: 0.77, to: 0.975 },
 };
+
+/** How much of a cloth a figure fills when it stands there alone. */
+const LONE_FIGURE_SHARE = 0.9;
+
+/** Centres the box that one figure fills at rest, and leaves it a little room to move. */
+export function stagingForOne(figure: Box, cloth: Size): Staging {
+  const scale =
+    LONE_FIGURE_SHARE * Math.min(cloth.width / figure.width, cloth.height / figure.height);
+  const middle = 0.5 + ((FIGURE_SIZE / 2 - figure.x - figure.width / 2) * scale) / cloth.width;
+  const feet = 0.5 + ((FIGURE_SIZE - figure.y - figure.height / 2) * scale) / cloth.height;
+  return {
+    figureHeight: (FIGURE_SIZE * scale) / cloth.height,
+    middle: { from: middle - 0.3, to: middle + 0.3 },
+    feet: { from: feet - 0.1, to: feet },
+  };
+}
 
 /** The largest cloth of the stage's shape that fits a space. */
 export function fitCloth(room: Size): Size {

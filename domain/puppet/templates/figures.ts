@@ -1,7 +1,7 @@
 import { encodePath } from '@/domain/puppet/path';
 import { PARENT_KINDS } from '@/domain/puppet/skeleton';
-import { PART_KINDS, type PartArt, type PartKind } from '@/types/puppet';
-import type { Template } from '@/types/template';
+import { PART_KINDS, type Fill, type PartArt, type PartKind } from '@/types/puppet';
+import type { PartPattern, Template } from '@/types/template';
 
 /** A part cut out of plain hide, as a new puppet starts. */
 export function barePart(template: Template, kind: PartKind): PartArt {
@@ -17,13 +17,17 @@ export function barePart(template: Template, kind: PartKind): PartArt {
   };
 }
 
+export function traditionalFills({ zones }: PartPattern): Fill[] {
+  return zones.map((zone) => ({ path: encodePath(zone.shape), color: zone.traditionalDye }));
+}
+
 /** A part with every guide cut and every zone in its traditional dye. */
 export function traditionalPart(template: Template, kind: PartKind): PartArt {
-  const { guides, zones } = template.parts()[kind];
+  const pattern = template.parts()[kind];
   return {
     ...barePart(template, kind),
-    cutPaths: guides().flatMap(({ cuts }) => cuts.map(encodePath)),
-    fills: zones.map((zone) => ({ path: encodePath(zone.shape), color: zone.traditionalDye })),
+    cutPaths: pattern.guides().flatMap(({ cuts }) => cuts.map(encodePath)),
+    fills: traditionalFills(pattern),
   };
 }
 
