@@ -1,3 +1,4 @@
+import { zipSync } from 'fflate';
 import { PART_KINDS, type PartKind, type PuppetPictures, type PuppetSummary } from '@/types/puppet';
 import type { FileStore } from '@/types/services';
 
@@ -19,10 +20,15 @@ export function isShownBy({ thumbnailPath }: PuppetSummary, { folder }: PictureS
   return thumbnailPath === `${folder}/thumbnail.png`;
 }
 
+function besideThumbnail({ thumbnailPath }: PuppetSummary, name: string): string {
+  if (!thumbnailPath) throw new Error('This puppet has no pictures yet.');
+  return thumbnailPath.replace(/thumbnail\.png$/, name);
+}
+
 /** A part's PNG lies beside the thumbnail, so one write of the summary switches the whole set. */
 export function partImagePath(summary: PuppetSummary, kind: PartKind): string | null {
   if (summary.stage !== 'complete' || !summary.thumbnailPath) return null;
-  return summary.thumbnailPath.replace(/thumbnail\.png$/, `${kind}.png`);
+  return besideThumbnail(summary, `${kind}.png`);
 }
 
 /** Writes a new set, and returns the path of its thumbnail. */
@@ -51,4 +57,26 @@ export async function readPictures(
     if (path) pictures[kind] = await files.read(path);
   }
   return pictures;
+}
+
+// Another app may read a shared file long after the share sheet closes. So it is kept with the
+// puppet's set of pictures, and goes when they do.
+
+export async function writePoster(
+  files: FileStore,
+  summary: PuppetSummary,
+  png: Uint8Array,
+): Promise<string> {
+  const path = besideThumbnail(summary, 'lamphide-puppet.png');
+  await files.write(path, png);
+  return path;
+}
+
+export async function writePartsArchive(files: FileStore, summary: PuppetSummary): Promise<string> {
+  const pngs: Record<string, Uint8Array> = {};
+  for (const kind of PART_KINDS)
+    pngs[`${kind}.png`] = await files.read(besideThumbnail(summary, `${kind}.png`));
+  const path = besideThumbnail(summary, 'lamphide-parts.zip');
+  await files.write(path, zipSync(pngs, { level: 0 }));
+  return path;
 }

@@ -1,7 +1,7 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { unusedName } from '@/domain/puppet/names';
 import { puppetNameSchema } from '@/domain/puppet/schema';
-import { comesBefore, nextStep } from '@/domain/puppet/stages';
+import { comesBefore, isDrawn, nextStep } from '@/domain/puppet/stages';
 import { sweepLeftovers } from '@/repositories/puppetLeftovers';
 import { partImagePath, readPictures, writePictures } from '@/repositories/puppetPictureRepository';
 import { listSummaries, writePart, writeSummary } from '@/repositories/puppetRepository';
@@ -41,7 +41,7 @@ export interface PuppetState {
   /** Makes a coloured puppet complete. When it rejects, the puppet is as it was. */
   finish: (id: string, draw: (parts: PartArt[]) => Promise<PuppetPictures>) => Promise<void>;
   /** Gives an unfinished puppet a new picture for the list. */
-  redrawThumbnail: (id: string, draw: (parts: PartArt[]) => Promise<Uint8Array>) => Promise<void>;
+  redrawThumbnail: (id: string, draw: (parts: PartArt[]) => Uint8Array) => Promise<void>;
   /** When it rejects, there is no copy. */
   duplicate: (id: string) => Promise<void>;
   remove: (id: string) => void;
@@ -148,8 +148,11 @@ export async function openPuppetStore(services: Services, saves: SaveStore): Pro
       redrawThumbnail: (id, draw) =>
         saver.attempt(id, async () => {
           if (summaryOf(id).stage === 'complete') return;
-          const thumbnail = await draw(await saver.readParts(id));
-          const thumbnailPath = await writePictures(files, id, createId(), { thumbnail });
+          const parts = await saver.readParts(id);
+          if (!parts.some(isDrawn)) return;
+          const thumbnailPath = await writePictures(files, id, createId(), {
+            thumbnail: draw(parts),
+          });
           await saveThenShow(id, { thumbnailPath });
         }),
 

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import emptyPicture from '@/assets/empty/stage.webp';
 import { CardGrid } from '@/components/common/CardGrid';
 import { EmptyState } from '@/components/common/EmptyState';
 import { PictureCard } from '@/components/common/PictureCard';
@@ -39,7 +40,7 @@ export function StageScreen(): ReactElement {
         )}
         whenEmpty={
           <EmptyState
-            art="drama-masks"
+            art={emptyPicture}
             title="The lamp is lit"
             message="Perform a script with your own hand, alone or with others. The takes that you record are kept here."
           />

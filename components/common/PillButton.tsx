@@ -7,6 +7,7 @@ import { Tappable, type TappableProps } from './Tappable';
 
 const KINDS = {
   primary: { ground: colors.accent, tone: 'ink' },
+  soft: { ground: colors.accentSoft, tone: 'ink' },
   secondary: { ground: colors.field, tone: 'ink' },
   danger: { ground: colors.danger, tone: 'paper' },
   caution: { ground: colors.dangerSoft, tone: 'danger' },

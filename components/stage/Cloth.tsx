@@ -1,6 +1,7 @@
 import { useState, type ReactElement, type RefObject } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { PictureCanvas } from '@/components/common/PictureCanvas';
+import { remember } from '@/domain/remember';
 import { homePose } from '@/domain/stage/homePose';
 import { SHOW_STAGING } from '@/domain/stage/layout';
 import { createUnderstudy, type Understudy } from '@/domain/stage/understudy';
@@ -53,8 +54,7 @@ export function Cloth({
       const { roleId, parts } = member;
       if (!parts) return [];
       if (member === performer.role) return { parts, pose: playMine(elapsedMs) };
-      const understudy = understudies.get(roleId) ?? createUnderstudy();
-      understudies.set(roleId, understudy);
+      const understudy = remember(understudies, roleId, createUnderstudy);
       const played = company?.readPose(roleId, nowMs) ?? null;
       return { parts, pose: understudy(played, homePose(place, cast.length), elapsedMs) };
     }),

@@ -1,0 +1,54 @@
+import { useCallback, useMemo, useState } from 'react';
+import { PixelRatio } from 'react-native';
+import { fitViewport, toFigureBox, type Framing } from '@/domain/editor/viewport';
+import type { Coverage } from '@/drawing/workbench/sheets';
+import { space, TOUCH_SIZE } from '@/styles/theme';
+import type { Viewport } from '@/types/editor';
+import type { Box, Size } from '@/types/geometry';
+
+/** Keeps a fitted part clear of the buttons at each side. */
+const SIDE_MARGIN = TOUCH_SIZE + space.md;
+const END_MARGIN = space.md;
+
+interface Zoom {
+  framing: Framing;
+  /** Where the last pinch left it. */
+  viewport: Viewport;
+  /** The whole part, which shows while pinching, and then what is in view if that is less. */
+  coverages: Coverage[];
+  isFitted: boolean;
+  settle: (viewport: Viewport) => void;
+  fit: () => void;
+}
+
+/** A part starts fitted to the canvas, and is fitted again when either of them changes. */
+export function useZoom(part: Box, { width, height }: Size): Zoom {
+  const fitted = useMemo(() => {
+    const frame = {
+      x: SIDE_MARGIN,
+      y: END_MARGIN,
+      width: width - 2 * SIDE_MARGIN,
+      height: height - 2 * END_MARGIN,
+    };
+    const framing = { part, frame };
+    const viewport = fitViewport(framing);
+    return {
+      framing,
+      viewport,
+      coverages: [{ box: part, pixelsAUnit: viewport.scale * PixelRatio.get() }],
+    };
+  }, [part, width, height]);
+  const [pinched, setPinched] = useState<typeof fitted | null>(null);
+
+  const settle = useCallback(
+    (viewport: Viewport) => {
+      const box = toFigureBox(viewport, { x: 0, y: 0, width, height });
+      const closeUp = { box, pixelsAUnit: viewport.scale * PixelRatio.get() };
+      setPinched({ ...fitted, viewport, coverages: [...fitted.coverages, closeUp] });
+    },
+    [fitted, width, height],
+  );
+
+  const shown = pinched?.framing === fitted.framing ? pinched : fitted;
+  return { ...shown, isFitted: shown === fitted, settle, fit: () => setPinched(null) };
+}
