@@ -14,7 +14,7 @@ export function SoloShowScreen({ route, navigation }: ScreenProps<'SoloShow'>): 
     </>
   );
   return (
-    <Theatre show={show} ending={ending}>
+    <Theatre show={show} ending={ending} onLeave={navigation.goBack}>
       {failure && (
         <Banner message={failure} action={{ label: 'Back', onPress: navigation.goBack }} />
       )}

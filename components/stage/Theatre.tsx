@@ -5,7 +5,6 @@ import { StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { Caption } from '@/components/common/Caption';
 import { Measured } from '@/components/common/Measured';
-import { useAppNavigation } from '@/hooks/common/useAppNavigation';
 import { usePerformer, type Performer } from '@/hooks/stage/usePerformer';
 import { useTakeRecorder } from '@/hooks/stage/useTakeRecorder';
 import { colors, space } from '@/styles/theme';
@@ -24,6 +23,9 @@ interface TheatreProps {
   show: Show;
   /** What stands under "The End". */
   ending: ReactNode;
+  /** A few words about the room, at the foot of the cloth. */
+  news?: string | null;
+  onLeave: () => void;
   /** One more `StageButton`. */
   button?: ReactNode;
   /** Banners and dialogs, over everything else. */
@@ -39,14 +41,20 @@ function hintFor({ scene, direction }: Show, { control, hand }: Performer): stri
 }
 
 /** The whole show, alone or in a room. */
-export function Theatre({ show, ending, button, children }: TheatreProps): ReactElement {
+export function Theatre({
+  show,
+  ending,
+  news,
+  onLeave,
+  button,
+  children,
+}: TheatreProps): ReactElement {
   const { cast, scene, direction, isOver } = show;
-  const navigation = useAppNavigation();
   const performer = usePerformer(cast, show.myRoleId, isOver);
   const pictureRef = useRef<View>(null);
   const take = useTakeRecorder(pictureRef, show.title, isOver);
   const isBranching = scene.branches.length > 0;
-  const caption = take.news ?? (isOver ? null : hintFor(show, performer));
+  const caption = take.news ?? news ?? (isOver ? null : hintFor(show, performer));
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
 
   const renderCloth = (size: Size): ReactElement => (
@@ -82,7 +90,7 @@ export function Theatre({ show, ending, button, children }: TheatreProps): React
       <StatusBar hidden />
       <SafeAreaView style={styles.row}>
         <View style={styles.wing}>
-          <StageButton icon="close" caption="Leave" onPress={navigation.goBack} />
+          <StageButton icon="close" caption="Leave" onPress={onLeave} />
           {!isOver && (
             <StageButton
               icon={take.isRecording ? 'stop' : 'record-circle-outline'}

@@ -4,6 +4,7 @@ import { runServer } from '@/server/runServer';
 import cors from '@fastify/cors';
 import { ensureDatabase } from './databases';
 import { standInGenerator } from './standInGenerator';
+import { PREVIEW_ACCESS } from './throwawayServer';
 
 async function main(): Promise<void> {
   const databaseUrl = process.env.DATABASE_URL || (await ensureDatabase('lamphide_dev'));
@@ -14,7 +15,7 @@ async function main(): Promise<void> {
   }
   // The preview is a web page at another port. A phone needs no such permission.
   await runServer(config, generator ?? standInGenerator, (app) =>
-    app.register(cors, { methods: ['GET', 'POST', 'PUT'] }),
+    app.register(cors, PREVIEW_ACCESS),
   );
 }
 
