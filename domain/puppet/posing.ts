@@ -6,6 +6,8 @@ import { decodePath } from './path';
 import { FIGURE_SIZE, pivotOf, REST_TURNS } from './skeleton';
 
 const HAND_LENGTH_UNITS = 750;
+const HAND_REACH_ASIDE_UNITS = 280;
+const SHORTEST_FOREARM_UNITS = 1400;
 
 /** The points by which a figure is joined and held. */
 export interface Rig {
@@ -35,14 +37,29 @@ function outlineOf(part: PartArt): Ring {
   return decodePath(part.outlinePath).flat();
 }
 
+function furthestFrom(origin: Point, points: Point[]): Point {
+  return points.reduce(
+    (best, point) => (distance(origin, point) > distance(origin, best) ? point : best),
+    origin,
+  );
+}
+
+/** An arm that hangs down ends below its elbow. Whatever sticks out to the side is only held. */
+function withoutHeldThings(elbow: Point, outline: Ring): Point[] {
+  const inLine = outline.filter(({ x }) => Math.abs(x - elbow.x) <= HAND_REACH_ASIDE_UNITS);
+  const hangsDown = inLine.some(({ y }) => y - elbow.y >= SHORTEST_FOREARM_UNITS);
+  return hangsDown ? inLine : outline;
+}
+
 /** The middle of the end that lies furthest from the elbow. */
 function handOf(forearm: PartArt): Point {
   const elbow = pivotOf(forearm);
-  const points = [elbow, ...outlineOf(forearm)];
-  const tip = points.reduce((best, point) =>
-    distance(elbow, point) > distance(elbow, best) ? point : best,
-  );
-  const hand = boxAround(points.filter((point) => distance(point, tip) <= HAND_LENGTH_UNITS));
+  const arm = withoutHeldThings(elbow, outlineOf(forearm));
+  const tip = furthestFrom(elbow, arm);
+  const hand = boxAround([
+    tip,
+    ...arm.filter((point) => distance(point, tip) <= HAND_LENGTH_UNITS),
+  ]);
   return { x: hand.x + hand.width / 2, y: hand.y + hand.height / 2 };
 }
 

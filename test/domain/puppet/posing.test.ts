@@ -4,7 +4,7 @@ import { placePoint, poseFigure, rigOf } from '@/domain/puppet/posing';
 import { FIGURE_SIZE, PARENT_KINDS, REST_POSE } from '@/domain/puppet/skeleton';
 import type { Facing, JointAngles } from '@/types/pose';
 import { PART_KINDS } from '@/types/puppet';
-import { blockFigure } from '../../support/blockFigure';
+import { blockFigure, blockPath } from '../../support/blockFigure';
 
 const rig = rigOf(blockFigure());
 const anyAngle = fc.integer({ min: -75, max: 75 });
@@ -52,4 +52,20 @@ test('at rest one hand is before the chest and the other behind it', () => {
 
 test('the hand is the end of the forearm that is furthest from the elbow', () => {
   expect(rig.nearHand).toEqual({ x: 5000, y: 7000 });
+});
+
+test('a sword that reaches further than the hand is not taken for it', () => {
+  const armAndSword = blockPath(4800, 4800, 5200, 7000) + blockPath(3000, 6700, 9000, 6800);
+
+  const { nearHand } = rigOf(blockFigure({ forearmR: { outlinePath: armAndSword } }));
+
+  expect(nearHand).toEqual({ x: 5000, y: 7000 });
+});
+
+test('a forearm that was drawn level has its hand at the far end', () => {
+  const levelArm = blockPath(4800, 4800, 7000, 5200);
+
+  const { nearHand } = rigOf(blockFigure({ forearmR: { outlinePath: levelArm } }));
+
+  expect(nearHand).toEqual({ x: 7000, y: 5000 });
 });
