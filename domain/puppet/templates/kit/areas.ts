@@ -8,9 +8,10 @@ import {
   JoinType,
   union,
 } from 'clipper2-ts';
-import { mix } from '@/domain/numbers';
+import { mix, toDegrees, toRadians } from '@/domain/numbers';
 import { dot, outerRing, place, strip } from '@/domain/puppet/motifs/blades';
 import {
+  arc,
   around,
   lengthOf,
   polar,
@@ -24,6 +25,9 @@ import { toFigureLength, toFigureSpace, toSheet } from './space';
 
 /** A shape, or a closed SVG path that stands for one. */
 export type Area = Shape | string;
+
+/** Each lobe of a scalloped edge is this much wider than one that would just touch the next. */
+const LOBE_OVERLAP = 1.12;
 
 export function at(x: number, y: number): Point {
   return { x, y };
@@ -68,17 +72,20 @@ export function circle(centre: Point, radius: number): Shape {
 
 /** A disc with a scalloped edge: a flower, a bun or a medallion. */
 export function lobed(centre: Point, radius: number, lobes: number, degrees = 0): Shape {
-  const lobeShare = 1.12 * Math.sin(Math.PI / lobes);
+  const halfLobe = 180 / lobes;
+  const lobeShare = LOBE_OVERLAP * Math.sin(toRadians(halfLobe));
   const reach = radius / (1 + lobeShare);
-  const scallops = around(lobes, (bearing) =>
-    circle(polar(reach, bearing + degrees, centre), reach * lobeShare),
-  );
-  return join(circle(centre, reach), ...scallops);
+  const sweep = halfLobe + toDegrees(Math.asin(1 / LOBE_OVERLAP));
+  const scallops = around(lobes, (bearing) => {
+    const turn = bearing + degrees;
+    return arc(reach * lobeShare, turn - sweep, turn + sweep, polar(reach, turn, centre)).slice(1);
+  });
+  return [scallops.flat()];
 }
 
 /** The same line in even steps, so that a width changes evenly along it. */
 export function evenly(line: Line): Line {
-  return spread(3 + Math.ceil(1.5 * Math.sqrt(lengthOf(line))), walkAlong(line));
+  return spread(3 + Math.ceil(1.9 * Math.sqrt(lengthOf(line))), walkAlong(line));
 }
 
 /** A band along each curve of a path, whose width runs through `widths` from start to end. */
@@ -88,4 +95,9 @@ export function ribbon(path: string, ...widths: number[]): Shape {
     return mix(widths[Math.floor(position)], widths[Math.ceil(position)], position % 1);
   };
   return curves(path).map((line) => strip(evenly(line), widthAt));
+}
+
+/** An area together with its reflection in the line x = 0. */
+export function withMirrorImage(area: Area): Shape {
+  return shape(area).flatMap((ring) => [ring, ring.map(({ x, y }) => at(-x, y)).reverse()]);
 }

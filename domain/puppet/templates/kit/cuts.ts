@@ -95,8 +95,8 @@ export function rosette(centre: Point, inner: number, outer: number, petals: num
 /** The spoked wheel that lets light through a joint. Its hub holds the rivet. */
 export function wheel(pivot: Point, radius: number, spokes = 6): Shape[] {
   const edge = (reach: number, bearing: number): Line => {
-    const halfSpoke = toDegrees(WHEEL_SPOKE_WIDTH / 2 / reach);
-    return arc(reach, bearing + halfSpoke, bearing + 360 / spokes - halfSpoke, pivot);
+    const halfOpening = 180 / spokes - toDegrees(WHEEL_SPOKE_WIDTH / 2 / reach);
+    return arc(reach, bearing - halfOpening, bearing + halfOpening, pivot);
   };
   return [
     around(spokes, (bearing) => [

@@ -1,7 +1,9 @@
 import { isPositiveD } from 'clipper2-ts';
-import { place } from '@/domain/puppet/motifs/blades';
-import type { Shape } from '@/types/geometry';
+import { FIGURE_SIZE } from '@/domain/puppet/skeleton';
+import type { Point, Shape } from '@/types/geometry';
+import type { PartKind } from '@/types/puppet';
 import type { PartPattern, Template } from '@/types/template';
+import { at } from './areas';
 import { guidesOf, zonesOf, type PartDrawing } from './panels';
 import { toFigureLength, toFigureSpace } from './space';
 
@@ -11,11 +13,13 @@ interface FigureDrawing extends Omit<Template, 'parts'> {
   /** Drawn once, hanging straight down, and used for both arms. */
   upperArm: () => PartDrawing;
   forearm: () => PartDrawing;
-  /** For a near hand that differs from the far one, such as by holding a fan. */
-  nearForearm?: () => PartDrawing;
+  /** The same sleeve with another hand, such as one that holds a fan. */
+  nearForearm: () => PartDrawing;
   legs: () => PartDrawing;
   /** The near arm hangs this far in front of where it was drawn, and the far arm as far behind. */
   shoulderOffset: number;
+  /** Below 1, the figure shrinks towards its feet, which leaves room for plumes above the sheet. */
+  stature: number;
 }
 
 function once<T>(make: () => T): () => T {
@@ -23,42 +27,56 @@ function once<T>(make: () => T): () => T {
   return () => (made ??= make());
 }
 
-function toPattern(drawing: PartDrawing): PartPattern {
+/** `joints` are the pivots of the parts that hang from this one. */
+function toPattern(drawing: PartDrawing, joints: Point[] = []): PartPattern {
   const pieces = drawing.outline.filter(isPositiveD);
   if (pieces.length !== 1) {
     throw new Error(`The outline round "${drawing.panels[0].name}" is not one piece`);
   }
   const [outline, [pivot]] = toFigureSpace([pieces[0], [drawing.pivot]]);
-  return { outline, pivot, zones: zonesOf(drawing), guides: once(() => guidesOf(drawing)) };
+  const guides = once(() => guidesOf(drawing, [drawing.pivot, ...joints]));
+  return { outline, pivot, zones: zonesOf(drawing), guides };
 }
 
-function movedForward(pattern: PartPattern, distance: number): PartPattern {
-  const move = (shape: Shape): Shape => place(shape, { x: toFigureLength(distance), y: 0 });
-  const [outline, [pivot]] = move([pattern.outline, [pattern.pivot]]);
+function fitted(pattern: PartPattern, stature: number, forward = 0): PartPattern {
+  const left = (FIGURE_SIZE / 2) * (1 - stature) + toFigureLength(forward) * stature;
+  const corner = at(Math.round(left), Math.round(FIGURE_SIZE * (1 - stature)));
+  const fitPoint = ({ x, y }: Point): Point => ({
+    x: corner.x + Math.round(x * stature),
+    y: corner.y + Math.round(y * stature),
+  });
+  const fit = (shape: Shape): Shape => shape.map((ring) => ring.map(fitPoint));
   return {
-    outline,
-    pivot,
-    zones: pattern.zones.map((zone) => ({ ...zone, shape: move(zone.shape) })),
-    guides: once(() => pattern.guides().map(({ name, cuts }) => ({ name, cuts: cuts.map(move) }))),
+    outline: pattern.outline.map(fitPoint),
+    pivot: fitPoint(pattern.pivot),
+    zones: pattern.zones.map((zone) => ({ ...zone, shape: fit(zone.shape) })),
+    guides: once(() => pattern.guides().map(({ name, cuts }) => ({ name, cuts: cuts.map(fit) }))),
+  };
+}
+
+function partsOf(figure: FigureDrawing): Record<PartKind, PartPattern> {
+  const { shoulderOffset, stature } = figure;
+  const head = figure.head();
+  const legs = figure.legs();
+  const upperArm = figure.upperArm();
+  const forearm = figure.forearm();
+  const shoulders = [-shoulderOffset, shoulderOffset].map((forward) =>
+    at(upperArm.pivot.x + forward, upperArm.pivot.y),
+  );
+  const eitherUpperArm = toPattern(upperArm, [forearm.pivot]);
+  return {
+    head: fitted(toPattern(head), stature),
+    torso: fitted(toPattern(figure.torso(), [head.pivot, legs.pivot, ...shoulders]), stature),
+    upperArmL: fitted(eitherUpperArm, stature, -shoulderOffset),
+    upperArmR: fitted(eitherUpperArm, stature, shoulderOffset),
+    forearmL: fitted(toPattern(forearm), stature, -shoulderOffset),
+    forearmR: fitted(toPattern(figure.nearForearm()), stature, shoulderOffset),
+    legs: fitted(toPattern(legs), stature),
   };
 }
 
 /** Turns a drawing into a template. Nothing is drawn until the template is used. */
 export function defineTemplate(figure: FigureDrawing): Template {
-  const { id, name, description, shoulderOffset } = figure;
-  const parts = once(() => {
-    const upperArm = toPattern(figure.upperArm());
-    const forearm = toPattern(figure.forearm());
-    const nearForearm = figure.nearForearm ? toPattern(figure.nearForearm()) : forearm;
-    return {
-      head: toPattern(figure.head()),
-      torso: toPattern(figure.torso()),
-      upperArmL: movedForward(upperArm, -shoulderOffset),
-      upperArmR: movedForward(upperArm, shoulderOffset),
-      forearmL: movedForward(forearm, -shoulderOffset),
-      forearmR: movedForward(nearForearm, shoulderOffset),
-      legs: toPattern(figure.legs()),
-    };
-  });
-  return { id, name, description, parts };
+  const { id, name, description } = figure;
+  return { id, name, description, parts: once(() => partsOf(figure)) };
 }

@@ -1,4 +1,16 @@
-export { at, circle, inset, join, lobed, put, ribbon, shape, within, without } from './areas';
+export {
+  at,
+  circle,
+  inset,
+  join,
+  lobed,
+  put,
+  ribbon,
+  shape,
+  withMirrorImage,
+  without,
+  type Area,
+} from './areas';
 export {
   beads,
   border,
@@ -9,14 +21,13 @@ export {
   scroll,
   slits,
   strands,
-  wheel,
   windows,
 } from './cuts';
 export { defineTemplate } from './defineTemplate';
 export { blossoms, leaves, peonies } from './flowers';
-export { OPEN_HAND, ORCHID_HAND } from './hands';
+export { fist, openHand, orchidHand } from './hands';
+export { hips, jointWheel, medallion, roundel, standingCollar } from './joints';
 export { openFace } from './openFace';
-export { fromPanels } from './panels';
-export type { Panel, PartDrawing } from './panels';
+export { fromPanels, garment, type Dye, type Panel, type PartDrawing } from './panels';
 export { seam } from './seam';
-export { band, jointWheel } from './trimmings';
+export { band, framed, fringe, lace, pompom, streamer, tassel } from './trimmings';

@@ -13,6 +13,7 @@ import {
   rosette,
   slits,
   strands,
+  streamer,
   type Panel,
   type PartDrawing,
 } from '../kit';
@@ -25,7 +26,7 @@ const PROFILE = `M330 101 C356 104 372 124 371.5 149 C371 157 369 162 370.5 168 
   C328 253 302 240 292 214 L284 150 Z`;
 const NECK =
   'M274 200 L300 206 L330 246 C320 254 317 266 317 280 L283 280 C285 256 283 232 274 200 Z';
-const HAIR = `M339 102 C336 120 320 126 313 138 C306 152 314 186 305 218 C301 206 299 194 298 184 L288 200
+const HAIR = `M339 102 C336 120 320 126 313 138 C306 152 310 186 298 222 L298 184 L288 200
   C288 216 286 228 281 240 C256 230 242 202 248 166 Z`;
 const EAR = 'M299 182 C296 170 280 169 279 184 C279 194 285 198 287 206 C290 213 299 211 299 203 Z';
 
@@ -53,7 +54,7 @@ function cap(): Panel[] {
   return [
     { name: 'Cap', area: CROWN, dye: 'black' },
     {
-      name: 'Cap lattice',
+      name: 'Cap coins',
       area: inset(CROWN, 7),
       dye: 'green',
       cuts: (field) => [lattice('coin', field, 24)],
@@ -70,26 +71,10 @@ function cap(): Panel[] {
   ];
 }
 
-function streamers(): Panel[] {
-  return [
-    {
-      name: 'Streamers',
-      area: ribbon(HIGH_STREAMER, 9, 14, 19, 22),
-      dye: 'red',
-      cuts: () => [border('diamond', HIGH_STREAMER, 11)],
-    },
-    {
-      name: 'Streamers',
-      area: ribbon(LOW_STREAMER, 9, 14, 19, 22),
-      dye: 'green',
-      cuts: () => [border('diamond', LOW_STREAMER, 11)],
-    },
-  ];
-}
-
 export function head(): PartDrawing {
   const panels: Panel[] = [
-    ...streamers(),
+    streamer('Ribbons', 'red', HIGH_STREAMER, 9, 14, 19, 22),
+    streamer('Ribbons', 'green', LOW_STREAMER, 9, 14, 19, 22),
     { name: 'Neck', area: join(NECK, circle(NECK_PIVOT, 17)), dye: 'bare' },
     ...face(),
     {

@@ -13,5 +13,6 @@ export const scholar = defineTemplate({
   forearm,
   nearForearm: forearmWithFan,
   legs,
-  shoulderOffset: 28,
+  shoulderOffset: 34,
+  stature: 0.98,
 });
