@@ -1,74 +1,49 @@
-import { PART_KINDS, type PartArt, type PartKind } from '@/types/puppet';
-import { encodePath } from './path';
-import { roundCorners } from './roundCorners';
-import { PARENT_KINDS } from './skeleton';
+import type { Point } from '@/types/geometry';
+import type { PartArt } from '@/types/puppet';
+import { bareFigure } from './templates/figures';
+import { at, circle, defineTemplate, join, type Area, type PartDrawing } from './templates/kit';
 
-const CORNER_REACH = 130;
+const NECK = at(300, 280);
+const SHOULDER = at(300, 332);
+const ELBOW = at(300, 486);
+const WAIST = at(300, 556);
 
-/** Each pair is `x,y` in figure space. */
-interface PlainPart {
-  pivot: string;
-  corners: string;
+const HEAD = `M282 280 C284 258 282 242 276 230 C250 218 236 192 238 160 C239 138 248 120 262 108
+  C236 96 240 56 270 54 C290 53 302 68 300 90 C344 86 372 116 372 152 C372 160 369 164 371 170 L385 197
+  C386 203 380 206 374 207 L377 217 L371 222 L374 227 L368 235 C370 250 356 256 330 251 C321 257 318 268 318 280 Z`;
+const TORSO = `M277 280 L323 280 C328 302 350 306 356 332 C366 380 360 430 352 470 C348 500 352 530 354 556
+  L246 556 C248 530 254 500 250 470 C242 420 238 370 244 332 C250 306 272 302 277 280 Z`;
+const UPPER_ARM = 'M279 332 L321 332 C328 380 331 436 330 486 L270 486 C267 436 272 380 279 332 Z';
+const FOREARM = `M330 486 C329 530 331 574 337 616 L316 620 C316 640 326 650 334 666 C332 676 322 674 316 664
+  C318 690 312 708 300 708 C284 708 280 680 283 656 C284 642 288 632 288 622 C262 622 238 618 214 610
+  C240 572 268 540 270 486 Z`;
+const LEGS = `M246 556 L354 556 C362 670 384 810 438 912 C418 922 398 929 376 933 C374 958 394 964 422 958
+  C428 976 420 996 406 1000 L326 1000 L328 939 Q290 942 252 937 C252 958 272 964 298 958
+  C304 976 296 996 282 1000 L202 1000 L204 929 C184 924 166 918 150 908 C210 814 238 670 246 556 Z`;
+
+function plainPart(pivot: Point, ...areas: Area[]): PartDrawing {
+  return { outline: join(...areas), pivot, panels: [] };
 }
 
-const HEAD: PlainPart = {
-  pivot: '5000,2800',
-  corners: `4800,2980 4810,2400 4480,2120 4360,1550 4600,1050 5100,880 5560,1120 5680,1600
-    5900,2000 5700,2060 5720,2300 5520,2540 5200,2480 5200,2980`,
-};
-
-const TORSO: PlainPart = {
-  pivot: '5000,2800',
-  corners: `4780,2620 5220,2620 5240,2950 5580,3350 5700,4000 5600,5100 5880,6300 5000,6600
-    4140,6300 4460,5100 4400,3700 4540,3200 4760,2950`,
-};
-
-const UPPER_ARM: PlainPart = {
-  pivot: '4960,3220',
-  corners: '4760,3020 5160,3020 5280,4000 5310,5050 5110,5250 4810,5250 4610,5050 4640,4000',
-};
-
-const FOREARM: PlainPart = {
-  pivot: '4960,4920',
-  corners: `4810,4590 5110,4590 5300,4790 5330,5700 5420,6400 5130,6420 5380,6800 5150,6760
-    5080,7200 4880,7160 4830,6440 4150,6460 4540,5650 4620,4790`,
-};
-
-const LEGS: PlainPart = {
-  pivot: '5000,6220',
-  corners: `4230,6100 5000,5850 5790,6100 5960,7800 6480,9250 5850,9350 5850,9680 6420,9680
-    6380,10000 5330,10000 5350,9400 4650,9400 4650,9680 5180,9680 5140,10000 4120,10000
-    4140,9350 3440,9250 4020,7800`,
-};
-
-const PLAIN_PARTS: Record<PartKind, PlainPart> = {
-  head: HEAD,
-  torso: TORSO,
-  upperArmL: UPPER_ARM,
-  upperArmR: UPPER_ARM,
-  forearmL: FOREARM,
-  forearmR: FOREARM,
-  legs: LEGS,
-};
-
-function toPoint(pair: string): { x: number; y: number } {
-  const [x, y] = pair.split(',').map(Number);
-  return { x, y };
+function forearm(): PartDrawing {
+  return plainPart(ELBOW, FOREARM, circle(ELBOW, 30));
 }
+
+const plain = defineTemplate({
+  id: 'plain',
+  name: 'Plain figure',
+  description: 'A figure with no costume.',
+  head: () => plainPart(NECK, HEAD, circle(NECK, 18)),
+  torso: () => plainPart(NECK, TORSO, circle(NECK, 23), circle(WAIST, 54)),
+  upperArm: () => plainPart(SHOULDER, UPPER_ARM, circle(SHOULDER, 21), circle(ELBOW, 30)),
+  forearm,
+  nearForearm: forearm,
+  legs: () => plainPart(WAIST, LEGS, circle(WAIST, 54)),
+  shoulderOffset: 32,
+  stature: 1,
+});
 
 /** A figure with no costume: the guide for a puppet that is drawn from nothing. */
 export function plainFigure(): PartArt[] {
-  return PART_KINDS.map((kind) => {
-    const pivot = toPoint(PLAIN_PARTS[kind].pivot);
-    const corners = PLAIN_PARTS[kind].corners.split(/\s+/).map(toPoint);
-    return {
-      kind,
-      outlinePath: encodePath([roundCorners(corners, CORNER_REACH)]),
-      cutPaths: [],
-      fills: [],
-      pivotX: pivot.x,
-      pivotY: pivot.y,
-      parentKind: PARENT_KINDS[kind],
-    };
-  });
+  return bareFigure(plain);
 }
