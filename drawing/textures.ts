@@ -59,7 +59,7 @@ function texture(mottles: Mottle[], tilePx: number, unitsPerPx: number): () => S
 }
 
 const THIN_HIDE: Mottle = { color: '#FFD27A', patches: [6, 4], octaves: 3, strength: 0.55 };
-const THICK_HIDE: Mottle = { color: '#5A1E06', patches: [5, 7], octaves: 3, strength: 0.55 };
+const THICK_HIDE: Mottle = { color: '#5A1E06', patches: [5, 7], octaves: 3, strength: 0.34 };
 const PORES: Mottle = { color: '#4A2008', patches: [80, 48], octaves: 1, strength: 0.25 };
 
 /** A see-through grain to lay over hide and dye, in figure space. */

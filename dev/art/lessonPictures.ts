@@ -6,14 +6,18 @@ import { dot } from '@/domain/puppet/motifs/blades';
 import { ORIGIN } from '@/domain/puppet/motifs/lines';
 import { encodePath } from '@/domain/puppet/path';
 import { traditionalFigure, traditionalPart } from '@/domain/puppet/templates';
+import { clown } from '@/domain/puppet/templates/clown';
+import { general } from '@/domain/puppet/templates/general';
+import { lady } from '@/domain/puppet/templates/lady';
+import { scholar } from '@/domain/puppet/templates/scholar';
+import { warrior } from '@/domain/puppet/templates/warrior';
 import type { PartArt, PartKind } from '@/types/puppet';
-import type { MotifId, Template } from '@/types/template';
-import { clown, general, lady, scholar, warrior } from './cast';
+import type { MotifId } from '@/types/template';
 import { grid, onCloth, padded, showing, type Painter, type Picture } from './picture';
-import { paintTracing, piece, scene, undyed } from './subjects';
+import { closeUp, paintTracing, piece, scene, undyed } from './subjects';
 
 const SIZE = { width: 1000, height: 750 };
-const FACE_VIEW = { x: 3900, y: 0, width: 2200, height: 3100 };
+const TWO_HEADS = { x: 3800, y: 100, width: 4900, height: 3400 };
 const SWATCH = { radius: 560, fieldRadius: 530, motifSize: 270, corners: 96 };
 
 /** How far each of the scholar's parts is moved, so that they lie apart on the bench. */
@@ -24,11 +28,11 @@ const LAID_OUT: [kind: PartKind, x: number, y: number][] = [
   ['forearmL', -1500, -1300],
   ['upperArmR', 1700, -2600],
   ['forearmR', 1800, -1500],
-  ['legs', 5000, -4200],
+  ['legs', 5600, -4400],
 ];
 
 function sevenParts(): Painter {
-  return showing({ x: 1900, y: 0, width: 9700, height: 6800 }, (canvas, scale) => {
+  return showing({ x: 1900, y: 0, width: 10_200, height: 6800 }, (canvas, scale) => {
     for (const [kind, x, y] of LAID_OUT) {
       canvas.save();
       canvas.translate(x, y);
@@ -38,8 +42,9 @@ function sevenParts(): Painter {
   });
 }
 
-function face(template: Template): Painter {
-  return padded(0.02, piece(traditionalPart(template, 'head')));
+function faceToFace(left: PartArt[], right: PartArt[]): Painter {
+  const angles = { upperArmR: 22, forearmR: 70 };
+  return closeUp(TWO_HEADS, { parts: left, angles }, { parts: right, angles, x: 2500, facing: -1 });
 }
 
 function generalInPaint(dye: string): Painter {
@@ -72,16 +77,14 @@ function subjects(): Record<string, Painter> {
   );
   const { red, green, black, yellow } = DYES;
   return {
-    'history-1': scene({ parts: sheng }, { parts: dan, x: 8000, facing: -1 }),
+    'history-1': scene({ parts: sheng }, { parts: dan, x: 8500, facing: -1 }),
     'history-2': grid(
       [scene({ parts: sheng }, { parts: dan, x: 8200 }, { parts: wusheng, x: 16_400 })],
       [scene({ parts: jing }, { parts: chou, x: 8200 })],
     ),
     'pattern-1': sevenParts(),
-    'pattern-2': grid(
-      [scholar, warrior].map((template) => piece(traditionalPart(template, 'head'), FACE_VIEW)),
-    ),
-    'carving-1': grid([face(lady), face(general)]),
+    'pattern-2': faceToFace(sheng, wusheng),
+    'carving-1': faceToFace(dan, jing),
     'carving-2': grid(
       [
         swatch('snowflake', red),
@@ -96,7 +99,7 @@ function subjects(): Record<string, Painter> {
         swatch('pineNeedle', green),
       ],
     ),
-    'colouring-1': scene({ parts: dan.map(undyed) }, { parts: dan, x: 7000 }),
+    'colouring-1': scene({ parts: dan.map(undyed) }, { parts: dan, x: 7300 }),
     'colouring-2': grid([generalInPaint(red), generalInPaint(black)]),
     'performing-1': scene({ parts: dan, angles: { upperArmL: 40, upperArmR: -20 } }),
     'performing-2': scene(

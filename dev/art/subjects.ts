@@ -29,17 +29,9 @@ function poseOf({ angles, facing = 1 }: Actor): Pose {
   return { ...REST_POSE, facing, angles: { ...REST_POSE.angles, ...angles } };
 }
 
-/** Posed figures with their rods, on one ground line. */
-export function scene(...actors: Actor[]): Painter {
-  const corners = actors.flatMap((actor) => {
-    const { x, y, width, height } = posedBox(actor.parts, poseOf(actor));
-    const left = x + (actor.x ?? 0);
-    return [
-      { x: left, y },
-      { x: left + width, y: y + height },
-    ];
-  });
-  return showing(boxAround(corners), (canvas, scale) => {
+/** Posed figures with their rods, framed on one box of figure space. */
+export function closeUp(view: Box, ...actors: Actor[]): Painter {
+  return showing(view, (canvas, scale) => {
     for (const actor of actors) {
       const figure = bakeFigure(actor.parts, FIGURE_SIZE * scale);
       canvas.save();
@@ -49,6 +41,19 @@ export function scene(...actors: Actor[]): Painter {
       disposeFigure(figure);
     }
   });
+}
+
+/** Whole figures with their rods, on one ground line. */
+export function scene(...actors: Actor[]): Painter {
+  const corners = actors.flatMap((actor) => {
+    const { x, y, width, height } = posedBox(actor.parts, poseOf(actor));
+    const left = x + (actor.x ?? 0);
+    return [
+      { x: left, y },
+      { x: left + width, y: y + height },
+    ];
+  });
+  return closeUp(boxAround(corners), ...actors);
 }
 
 function paintAgainstLight(canvas: SkCanvas, part: PartArt, scale: number): void {

@@ -3,7 +3,7 @@ import { onCloth, padded, type Picture } from './picture';
 import { scene } from './subjects';
 
 const CARD_SIZE = { width: 600, height: 800 };
-const LINE_UP_PITCH_UNITS = 5600;
+const LINE_UP_PITCH_UNITS = 6900;
 
 export function templatePictures(): Picture[] {
   const figures = TEMPLATES.map(traditionalFigure);
@@ -17,7 +17,7 @@ export function templatePictures(): Picture[] {
     ...cards,
     {
       file: 'docs/images/templates.png',
-      size: { width: 2000, height: 760 },
+      size: { width: 2200, height: 720 },
       paint: onCloth(padded(0.05, scene(...lineUp))),
     },
   ];
