@@ -58,7 +58,7 @@ export function SoloSetupScreen({ route }: ScreenProps<'SoloSetup'>): ReactEleme
         </Section>
         <Notice
           icon="phone-rotate-landscape"
-          message="Prop your phone up on its side, about an arm's length away. The camera follows your hand, and its picture is never shown, saved or sent."
+          message="Prop your phone up on its side, about an arm’s length away. The camera follows your hand, and its picture is never shown, saved or sent."
         />
       </ScrollPage>
     </ScreenFrame>

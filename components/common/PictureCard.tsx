@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colors, effects, radii, space } from '@/styles/theme';
 import { AppText } from './AppText';
-import { RoundButton } from './RoundButton';
+import { Icon } from './Icon';
 import { Tappable } from './Tappable';
 
 interface PictureCardProps {
@@ -35,7 +35,7 @@ export function PictureCard({
         style={styles.card}
       >
         <View style={[styles.picture, { aspectRatio: pictureAspect }]}>{picture}</View>
-        <View style={styles.words}>
+        <View style={[styles.words, onMore && styles.besideMore]}>
           <AppText variant="strong" numberOfLines={2}>
             {name}
           </AppText>
@@ -50,12 +50,9 @@ export function PictureCard({
         </View>
       </Tappable>
       {onMore && (
-        <RoundButton
-          icon="dots-horizontal"
-          label={`More for ${name}`}
-          onPress={onMore}
-          style={styles.more}
-        />
+        <Tappable label={`More for ${name}`} onPress={onMore} style={styles.more}>
+          <Icon name="dots-vertical" />
+        </Tappable>
       )}
     </View>
   );
@@ -72,5 +69,13 @@ const styles = StyleSheet.create({
   },
   picture: { width: '100%', overflow: 'hidden', backgroundColor: colors.accentSoft },
   words: { gap: 2, padding: space.md },
-  more: { position: 'absolute', top: space.xs, right: space.xs, backgroundColor: colors.panel },
+  besideMore: { paddingRight: space.xxl },
+  more: {
+    position: 'absolute',
+    right: 0,
+    bottom: 0,
+    alignItems: 'flex-end',
+    justifyContent: 'center',
+    paddingRight: space.xs,
+  },
 });

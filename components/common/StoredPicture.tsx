@@ -24,6 +24,7 @@ export function StoredPicture({ path, icon, isTile, style }: StoredPictureProps)
         <Image
           source={files.uriOf(path)}
           cachePolicy="memory"
+          contentPosition="top"
           alt=""
           style={StyleSheet.absoluteFill}
         />

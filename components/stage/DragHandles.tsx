@@ -15,6 +15,8 @@ const LABELS: Record<Grip, string> = {
 /** How far a screen reader's swipe moves a handle. */
 const NUDGE_POINTS = 24;
 const KNOB_SIZE = 22;
+/** A handle hangs this far down its rod, so that it does not hide the hand. */
+const HANG_POINTS = 26;
 
 function DragHandle({
   grip,
@@ -69,7 +71,7 @@ export function DragHandles({ grips }: { grips: Grips }): ReactElement[] {
 const styles = StyleSheet.create({
   target: {
     position: 'absolute',
-    top: -TOUCH_SIZE / 2,
+    top: HANG_POINTS - TOUCH_SIZE / 2,
     left: -TOUCH_SIZE / 2,
     width: TOUCH_SIZE,
     height: TOUCH_SIZE,

@@ -6,7 +6,7 @@ import type { Box } from '@/types/geometry';
 import { disposing } from '../disposing';
 import { toSkiaPath } from '../skiaPath';
 
-const NEEDLE_LINE = { color: '#5A2C1070', width: 5 };
+const NEEDLE_LINE = { color: '#5A2C1088', width: 7 };
 const GUIDE_OUTLINE = { color: '#8A5A00A0', tint: '#EBC38440', width: 14, dashes: [56, 44] };
 const JOINT_COLOR = '#2B1408';
 const JOINT_DOT_RADIUS = 38;

@@ -6,9 +6,16 @@ import { space, TOUCH_SIZE } from '@/styles/theme';
 import type { Viewport } from '@/types/editor';
 import type { Box, Size } from '@/types/geometry';
 
-/** Keeps a fitted part clear of the buttons at each side. */
-const SIDE_MARGIN = TOUCH_SIZE + space.md;
-const END_MARGIN = space.md;
+const BUTTON_PITCH = TOUCH_SIZE + space.sm;
+
+/** Fits a part between the buttons in the corners: a tall one beside them, a wide one under them. */
+function framingOf(part: Box, { width, height }: Size): Framing {
+  const [tall, wide] = [
+    { x: BUTTON_PITCH, y: space.md },
+    { x: space.sm, y: 2 * BUTTON_PITCH },
+  ].map(({ x, y }) => ({ part, frame: { x, y, width: width - 2 * x, height: height - 2 * y } }));
+  return fitViewport(wide).scale > fitViewport(tall).scale ? wide : tall;
+}
 
 interface Zoom {
   framing: Framing;
@@ -24,13 +31,7 @@ interface Zoom {
 /** A part starts fitted to the canvas, and is fitted again when either of them changes. */
 export function useZoom(part: Box, { width, height }: Size): Zoom {
   const fitted = useMemo(() => {
-    const frame = {
-      x: SIDE_MARGIN,
-      y: END_MARGIN,
-      width: width - 2 * SIDE_MARGIN,
-      height: height - 2 * END_MARGIN,
-    };
-    const framing = { part, frame };
+    const framing = framingOf(part, { width, height });
     const viewport = fitViewport(framing);
     return {
       framing,
