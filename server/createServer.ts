@@ -67,7 +67,9 @@ export function createServer({
   });
 
   // A sweep that finds the database away is made up for by the next.
-  const sweep = (): Promise<unknown> => Promise.allSettled([tokens.sweep(), quota.sweep()]);
+  async function sweep(): Promise<void> {
+    await Promise.allSettled([tokens.sweep(), quota.sweep()]);
+  }
   const sweeping = setInterval(sweep, SWEEP_INTERVAL_MS);
   app.addHook('onReady', sweep);
   app.addHook('onClose', async () => clearInterval(sweeping));
