@@ -1,19 +1,4 @@
-import {
-  at,
-  band,
-  circle,
-  framed,
-  fromPanels,
-  join,
-  lace,
-  pompom,
-  scroll,
-  slits,
-  strands,
-  windows,
-  type Panel,
-  type PartDrawing,
-} from '../kit';
+import { at, band, circle, framed, fromPanels, join, lace, pompom, scroll, slits, strands, windows, type Panel, type PartDrawing } from '../kit';
 
 const NECK_PIVOT = at(300, 284);
 
@@ -67,7 +52,7 @@ function face(): Panel[] {
       cuts: () => [windows(EYE_WHITE, circle(at(356, 169), 10.5))],
     },
     {
-      name: 'Ear',
+      name: 'Face',
       area: EAR,
       dye: 'red',
       edge: 'seam',

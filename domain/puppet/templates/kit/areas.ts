@@ -85,7 +85,8 @@ export function lobed(centre: Point, radius: number, lobes: number, degrees = 0)
 
 /** The same line in even steps, so that a width changes evenly along it. */
 export function evenly(line: Line): Line {
-  return spread(3 + Math.ceil(1.9 * Math.sqrt(lengthOf(line))), walkAlong(line));
+  const enoughToTaper = 3 + Math.ceil(1.2 * Math.sqrt(lengthOf(line)));
+  return spread(Math.max(enoughToTaper, line.length), walkAlong(line));
 }
 
 /** A band along each curve of a path, whose width runs through `widths` from start to end. */

@@ -31,11 +31,11 @@ function fromFirstCorner(loop: Line): Line {
   return [...loop.slice(firstRun.length - 1), ...firstRun.slice(1)];
 }
 
-function dashes(run: Line, width: number, pitch: number): Shape[] {
+function dashes(run: Line, width: number): Shape[] {
   const length = lengthOf(run);
   if (length < 2.5 * BRIDGE) return [];
   const pointAt = walkAlong(run);
-  const count = Math.max(1, Math.round(length / pitch));
+  const count = Math.max(1, Math.round(length / DASH_PITCH));
   const gap = BRIDGE / 2 / length;
   return Array.from({ length: count }, (_, index) => {
     const line = DASH_SHARES.map((share) =>
@@ -46,7 +46,7 @@ function dashes(run: Line, width: number, pitch: number): Shape[] {
 }
 
 /** A long line cut as dashes, with a bridge of hide between them and at every corner. */
-export function seam(track: Track, width = 2.1, pitch = DASH_PITCH): Shape[] {
+export function seam(track: Track, width = 2.1): Shape[] {
   const lines = typeof track === 'string' ? linesOf(track) : linesOf(track).map(fromFirstCorner);
-  return lines.flatMap(splitAtCorners).flatMap((run) => dashes(run, width, pitch));
+  return lines.flatMap(splitAtCorners).flatMap((run) => dashes(run, width));
 }

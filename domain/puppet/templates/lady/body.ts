@@ -1,26 +1,4 @@
-import {
-  at,
-  band,
-  blossoms,
-  circle,
-  fringe,
-  fromPanels,
-  garment,
-  hips,
-  join,
-  lace,
-  leaves,
-  motif,
-  peonies,
-  put,
-  roundel,
-  slits,
-  standingCollar,
-  streamer,
-  type Dye,
-  type Panel,
-  type PartDrawing,
-} from '../kit';
+import { at, band, blossoms, circle, fringe, fromPanels, garment, hips, join, lace, leaves, motif, peonies, put, roundel, slits, standingCollar, streamer, tassel, type Dye, type Panel, type PartDrawing } from '../kit';
 
 const COLLAR_ROD = at(309, 284);
 const NECK = at(300, 280);
@@ -53,11 +31,8 @@ export function torso(): PartDrawing {
         edge: 'seam',
         cuts: () => [motif('cloud', at(302, 381), 32)],
       },
-      leaves('Cape', 'green', [
-        [294, 290, 56, 196],
-        [306, 290, 56, 164],
-      ]),
-      leaves('Cape', 'red', [[300, 292, 66, 180]]),
+      band('Necklace', 'green', 'beads', 12, 'M280 292 C280 350 320 350 320 292'),
+      ...blossoms('Necklace', 'red', [[300, 344, 16]]),
       { name: 'Sash', area: 'M250 470 L350 470 L350 560 L250 560 Z', dye: 'green' },
       band('Sash', 'black', 'coin', 22, 'M256 462 Q300 472 346 462'),
     ),
@@ -114,6 +89,8 @@ function tunic(): Panel[] {
       },
       band('Tunic hem', 'black', 'coin', 22, TUNIC_HEM),
     ),
+    tassel('Tunic hem', 'red', at(296, 802), 46),
+    ...blossoms('Tunic hem', 'yellow', [[296, 788, 22]]),
     leaves('Peonies', 'green', [
       [298, 650, 52, 0],
       [282, 662, 44, -48],

@@ -1,45 +1,37 @@
-import {
-  at,
-  blossoms,
-  circle,
-  fromPanels,
-  join,
-  leaves,
-  lobed,
-  motif,
-  openFace,
-  peonies,
-  ribbon,
-  seam,
-  strands,
-  tassel,
-  type Panel,
-  type PartDrawing,
-} from '../kit';
+import { at, blossoms, circle, fromPanels, join, leaves, openFace, peonies, ribbon, slits, strands, tassel, type Panel, type PartDrawing } from '../kit';
 
 const NECK_PIVOT = at(300, 280);
 
-const PROFILE = `M322 104 C352 104 370 126 370 152 C370 160 368 165 370 171 C373 181 379 191 382 198
-  C383 202 378 205 372 205.5 C371 209 373 212 375 215 C373 218 371 219 367 220
-  C370 221 372 223 371.5 225 C370 228 366 229 365 232 C366 241 360 248 350 248
-  C328 247 304 234 294 210 L284 150 Z`;
+const PROFILE = `M322 104 C352 104 370 126 370 152 C370 160 368 165 369.5 171 C372 181 378 191 381 197
+  C382.5 202 377 205 372 205.5 C371 209 372 212 374 215 C372 218 370 219 367 220
+  C369 221 371 223 370.5 225 C369 228 365 229 364 232 C364 241 358 247 348 246.5
+  C328 246 304 236 294 210 L284 150 Z`;
 const NECK =
   'M278 204 L300 206 L326 241 C317 250 314 264 314 280 L286 280 C288 256 286 232 278 204 Z';
 
 const HAIR = `M354 114 C340 88 296 80 266 96 C232 114 222 160 236 196 C244 218 262 232 283 234 L292 204
-  C297 216 304 226 316 229 C306 208 305 184 308 164 C312 138 330 120 354 114 Z`;
+  C295 214 301 226 311 233 C306 208 305 184 308 164 C312 138 330 120 354 114 Z`;
 const FRINGE = 'M348 114 Q358 124 360 138 M343 116 Q351 125 352 136 M337 119 Q343 126 344 135';
 const TALL_LOOP = 'M280 96 C296 50 276 -6 238 -14 C200 -20 186 26 216 58 C230 74 246 86 256 104';
 const LOW_LOOP = 'M244 118 C220 84 180 66 160 90 C142 116 176 154 234 158';
 const TAIL = 'M250 200 C222 232 228 276 198 310 C176 334 146 338 130 372';
 
-const HAIR_DASH_PITCH = 64;
+// Each pair of curves is the first and the last of a row of combed slits.
+const COMBING = [
+  'M289 88 C302 44 284 -12 243 -23 M273 84 C283 46 270 4 239 -4',
+  'M237 -24 C184 -28 172 46 234 88 M235 -5 C206 -6 198 42 246 79',
+  'M226 84 C196 60 146 70 147 100 M216 97 C194 80 165 86 163 101',
+  'M147 106 C150 138 186 162 220 165 M163 106 C168 128 194 146 220 149',
+  'M213 256 C198 322 156 316 136 358 M228 260 C212 332 168 332 139 360',
+];
 
-const PHOENIX = `M312 92 C316 76 332 72 346 76 C358 74 348 56 354 46 C359 37 371 39 374 46 C380 47 386 50 388 56
-  L372 54 C362 58 376 72 370 86 C362 104 332 106 312 92 Z`;
+const PHOENIX = `M312 94 C316 78 334 76 348 79 C362 76 348 60 355 49 C360 41 371 42 374 48 C380 49 385 52 387 57
+  L371 56 C360 60 378 74 370 88 C362 104 332 108 312 94 Z`;
 const PHOENIX_WING = `M358 88 C350 72 330 70 304 58 L308 72 L296 70 L306 84 L298 86 C316 102 344 106 358 88 Z`;
 const PHOENIX_TAIL =
-  'M334 78 C324 68 316 60 314 46 M336 78 C328 56 320 34 322 12 M340 78 C336 56 338 36 348 20';
+  'M330 80 C312 62 304 48 308 20 M334 80 C322 50 314 20 330 -16 M338 80 C334 54 338 26 362 4';
+const PHOENIX_CREST =
+  'M371 46 C376 40 378 34 376 27 C371 30 368 34 366 38 C365 32 362 28 357 26 C356 34 357 42 360 47 Z';
 
 function face(): Panel[] {
   return openFace({
@@ -54,22 +46,18 @@ function face(): Panel[] {
   });
 }
 
-/** A coil of hair, combed along its length. */
-function tress(path: string, ...widths: number[]): Panel {
-  const core = ribbon(path, ...widths.map((width) => width * 0.3));
-  return {
-    name: 'Hair',
-    area: ribbon(path, ...widths),
-    dye: 'black',
-    cuts: () => [seam(core, 1.7, HAIR_DASH_PITCH)],
-  };
-}
-
 function hair(): Panel[] {
   return [
-    tress(TAIL, 24, 30, 30, 20, 2),
-    tress(TALL_LOOP, 26, 32, 34, 30, 24),
-    tress(LOW_LOOP, 22, 28, 30, 28, 24),
+    {
+      name: 'Hair',
+      area: [
+        ...ribbon(TAIL, 24, 30, 30, 20, 2),
+        ...ribbon(TALL_LOOP, 26, 32, 34, 30, 24),
+        ...ribbon(LOW_LOOP, 22, 28, 30, 28, 24),
+      ],
+      dye: 'black',
+      cuts: () => COMBING.map((row) => strands(row, 4, 2)),
+    },
     {
       name: 'Hair',
       area: HAIR,
@@ -83,9 +71,9 @@ function hair(): Panel[] {
 }
 
 function phoenix(): Panel[] {
-  const tailEyes = [at(314, 38), at(322, 6), at(352, 10)];
+  const tailEyes = [at(307.5, 38), at(322.5, 10), at(347.5, 22)];
   return [
-    { name: 'Pearls', area: ribbon('M385 53 L391 108', 3.4), dye: 'black' },
+    { name: 'Pearls', area: ribbon('M385 55 L391 108', 3.4), dye: 'black' },
     {
       name: 'Pearls',
       area: [at(387, 68), at(388, 81), at(389.5, 94)].flatMap((pearl) => circle(pearl, 5)),
@@ -94,22 +82,18 @@ function phoenix(): Panel[] {
     tassel('Pearls', 'red', at(391, 104), 34, -6),
     {
       name: 'Phoenix',
-      area: ribbon(PHOENIX_TAIL, 5, 8, 13),
+      area: ribbon(PHOENIX_TAIL, 5, 5, 6, 11, 19, 16, 1),
       dye: 'green',
-      cuts: () => [seam(PHOENIX_TAIL, 1.8)],
+      cuts: () => [tailEyes.map((eye) => circle(eye, 2.8))],
     },
+    { name: 'Phoenix', area: tailEyes.flatMap((eye) => circle(eye, 6)), dye: 'red', edge: 'wash' },
+    { name: 'Phoenix', area: PHOENIX_CREST, dye: 'red' },
     {
       name: 'Phoenix',
-      area: tailEyes.flatMap((eye) => lobed(eye, 13, 7)),
-      dye: 'red',
-      cuts: () => tailEyes.map((eye) => motif('petal', eye, 13)),
+      area: PHOENIX,
+      dye: 'yellow',
+      cuts: () => [[circle(at(366, 49.5), 2)], slits('M360 56 C358 66 370 78 363 89', 2)],
     },
-    {
-      name: 'Phoenix',
-      area: 'M372 44 C376 34 370 28 364 32 C362 26 352 28 354 36 C346 36 346 46 356 48 Z',
-      dye: 'green',
-    },
-    { name: 'Phoenix', area: PHOENIX, dye: 'yellow', cuts: () => [[circle(at(365, 47), 2.2)]] },
     {
       name: 'Phoenix',
       area: PHOENIX_WING,
