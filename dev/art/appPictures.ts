@@ -4,7 +4,7 @@ import { lady } from '@/domain/puppet/templates/lady';
 import { scholar } from '@/domain/puppet/templates/scholar';
 import { warrior } from '@/domain/puppet/templates/warrior';
 import { inDisc, onCloth, padded, type Painter, type Picture } from './picture';
-import { closeUp, piece, scene, undyed } from './subjects';
+import { closeUp, piece, scene } from './subjects';
 
 /** Android may mask away all but the middle 66 of an adaptive icon's 108 units. */
 const ADAPTIVE_MARGIN = (108 - 66) / 2 / 108;
@@ -22,6 +22,8 @@ export function appPictures(): Picture[] {
     angles: { forearmR: 60 },
   });
   const lamp = inDisc(onCloth(padded(0.08, emblem)));
+  const head = traditionalPart(warrior, 'head');
+  const halfDyed = { ...head, fills: head.fills.slice(0, head.fills.length / 2) };
   const meeting = scene(
     { parts: traditionalFigure(scholar), angles: { upperArmR: 22, forearmR: -30, upperArmL: -12 } },
     {
@@ -35,11 +37,7 @@ export function appPictures(): Picture[] {
     square('icon.png', 1024, onCloth(padded(0.03, emblem))),
     square('adaptive-icon.png', 1024, padded(ADAPTIVE_MARGIN, lamp)),
     square('splash.png', 800, lamp),
-    square(
-      'empty/workshop.webp',
-      660,
-      onCloth(padded(0.15, piece(undyed(traditionalPart(warrior, 'head'))))),
-    ),
+    square('empty/workshop.webp', 660, onCloth(padded(0.13, piece(halfDyed)))),
     square('empty/scripts.webp', 660, onCloth(padded(0.14, meeting))),
     square(
       'empty/stage.webp',

@@ -101,7 +101,11 @@ function subjects(): Record<string, Painter> {
     ),
     'colouring-1': scene({ parts: dan.map(undyed) }, { parts: dan, x: 7300 }),
     'colouring-2': grid([generalInPaint(red), generalInPaint(black)]),
-    'performing-1': scene({ parts: dan, angles: { upperArmL: 40, upperArmR: -20 } }),
+    'performing-1': scene({
+      parts: sheng,
+      angles: { torso: 20, legs: -14, head: -16, upperArmL: 10, upperArmR: -30 },
+      extraRodCoats: 5,
+    }),
     'performing-2': scene(
       { parts: sheng, angles: { legs: -8, upperArmR: 20, forearmR: 10 } },
       {
@@ -109,7 +113,7 @@ function subjects(): Record<string, Painter> {
         x: 7600,
         angles: { torso: 28, legs: -28, head: 10, upperArmL: -75, forearmL: -60, upperArmR: -6 },
       },
-      { parts: sheng, x: 16_000, facing: -1, angles: { upperArmR: 25, forearmR: 10 } },
+      { parts: sheng, x: 16_800, facing: -1, angles: { upperArmR: 25, forearmR: 10 } },
     ),
   };
 }

@@ -23,6 +23,8 @@ interface Actor {
   x?: number;
   facing?: Facing;
   angles?: Partial<JointAngles>;
+  /** Rods are faint on stage. Each extra coat darkens them, for a picture that is about them. */
+  extraRodCoats?: number;
 }
 
 function poseOf({ angles, facing = 1 }: Actor): Pose {
@@ -36,6 +38,9 @@ export function closeUp(view: Box, ...actors: Actor[]): Painter {
       const figure = bakeFigure(actor.parts, FIGURE_SIZE * scale);
       canvas.save();
       canvas.translate(actor.x ?? 0, 0);
+      for (let coat = 0; coat < (actor.extraRodCoats ?? 0); coat++) {
+        paintFigure(canvas, { ...figure, parts: [] }, poseOf(actor));
+      }
       paintFigure(canvas, figure, poseOf(actor));
       canvas.restore();
       disposeFigure(figure);

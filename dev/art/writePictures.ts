@@ -1,5 +1,6 @@
 import { mkdir, writeFile } from 'node:fs/promises';
 import { dirname } from 'node:path';
+import { remainingHide } from '@/domain/puppet/hide';
 import {
   findTemplate,
   TEMPLATES,
@@ -51,11 +52,16 @@ export async function writeAllPictures(): Promise<void> {
 export async function writeProof(templateId: string, partKind?: string): Promise<void> {
   const template = findTemplate(templateId);
   if (!template) throw new Error(`Name one of: ${TEMPLATES.map(({ id }) => id).join(', ')}`);
+  const parts = traditionalFigure(template);
   const subject = partKind
     ? piece(traditionalPart(template, z.enum(PART_KINDS).parse(partKind)))
-    : scene({ parts: traditionalFigure(template) });
+    : scene({ parts });
 
   await mkdir(dirname(PROOF.file), { recursive: true });
   await render({ ...PROOF, paint: onCloth(padded(0.03, subject)) }, 1).toFile(PROOF.file);
-  console.log(PROOF.file);
+  const openings = parts.flatMap((part) => remainingHide(part).slice(1)).length;
+  const kilobytes = Math.round(JSON.stringify(parts).length / 1000);
+  console.log(
+    `${PROOF.file}: the ${template.id} has ${openings} openings and takes ${kilobytes} KB`,
+  );
 }
