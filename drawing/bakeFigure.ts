@@ -53,9 +53,7 @@ export function bakeFigure(parts: PartArt[], heightPx: number): BakedFigure {
   };
 }
 
-/** Painting a figure after this throws, so first take it away from any worklet that draws it. */
 export function disposeFigure({ parts, paints }: BakedFigure): void {
-  'worklet';
   parts.forEach(({ image }) => image.dispose());
   Object.values(paints).forEach((paint) => paint.dispose());
 }

@@ -15,7 +15,6 @@ const WIRE_LENGTH_UNITS = 2600;
 const ROD_ORIGIN: Point = { x: FIGURE_SIZE / 2, y: -1.5 * FIGURE_SIZE };
 
 function paintRod(canvas: SkCanvas, tip: Point, paints: FigurePaints): void {
-  'worklet';
   canvas.save();
   canvas.translate(tip.x, tip.y);
   canvas.rotate(toDegrees(Math.atan2(ROD_ORIGIN.x - tip.x, tip.y - ROD_ORIGIN.y)), 0, 0);
@@ -27,7 +26,6 @@ function paintRod(canvas: SkCanvas, tip: Point, paints: FigurePaints): void {
 
 /** Paints a posed figure over lit cloth, in figure space. The pose's x and y are the caller's. */
 export function paintFigure(canvas: SkCanvas, figure: BakedFigure, pose: Pose): void {
-  'worklet';
   const { parts: placements, nearHand, farHand } = poseFigure(figure.rig, pose);
   for (const tip of [placements.torso.at, nearHand, farHand]) paintRod(canvas, tip, figure.paints);
 

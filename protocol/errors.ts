@@ -16,7 +16,7 @@ export const ERROR_MESSAGES = {
   role_taken: 'Someone else has just taken that role.',
   not_host: 'Only the host can do that.',
   not_in_room: 'You are no longer in that room.',
-  too_few_members: 'A show needs at least two people. Wait for someone to join.',
+  too_few_members: 'A show needs two people. Send someone the code.',
   script_too_large: 'This script is too long to share. Shorten it or split it in two.',
   server_full: 'The server is full just now. Try again in a few minutes.',
 

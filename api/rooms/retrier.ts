@@ -13,33 +13,37 @@ export interface Retrier {
  * Tries with backoff, and gives up after 10 s in the foreground. It does not wait for a try to
  * end: one that was made into a dead network can hang for longer than the outage lasts.
  */
-export function createRetrier(tryOnce: () => void, giveUp: () => void): Retrier {
-  let isRunning = false;
+export function createRetrier(
+  tryOnce: (stopped: AbortSignal) => void,
+  giveUp: () => void,
+): Retrier {
+  let run: AbortController | null = null;
   let isInForeground = true;
   let nextTry: ReturnType<typeof setTimeout> | undefined;
   let deadline: ReturnType<typeof setTimeout> | undefined;
 
-  function tryAfter(delayMs: number): void {
+  function tryAfter(delayMs: number, stopped: AbortSignal): void {
     nextTry = setTimeout(() => {
-      tryAfter(Math.min(2 * delayMs, LONGEST_DELAY_MS));
-      tryOnce();
+      tryAfter(Math.min(2 * delayMs, LONGEST_DELAY_MS), stopped);
+      tryOnce(stopped);
     }, delayMs);
   }
 
   function restartDeadline(): void {
     clearTimeout(deadline);
-    if (isRunning && isInForeground) deadline = setTimeout(giveUp, GIVE_UP_AFTER_MS);
+    if (run && isInForeground) deadline = setTimeout(giveUp, GIVE_UP_AFTER_MS);
   }
 
   return {
     start() {
-      isRunning = true;
-      tryAfter(FIRST_DELAY_MS);
+      run = new AbortController();
+      tryAfter(FIRST_DELAY_MS, run.signal);
       restartDeadline();
     },
 
     stop() {
-      isRunning = false;
+      run?.abort();
+      run = null;
       clearTimeout(nextTry);
       clearTimeout(deadline);
     },

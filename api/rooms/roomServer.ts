@@ -8,7 +8,8 @@ const ASSET_TIMEOUT_MS = 90_000;
 
 /** The server as a room needs it. Art goes by HTTP, as it would starve the socket's heartbeat. */
 export interface RoomServer {
-  connect: () => Promise<RoomSocket>;
+  /** The signal ends a try that has not connected yet. */
+  connect: (signal?: AbortSignal) => Promise<RoomSocket>;
   putAsset: (code: string, id: string, bytes: Uint8Array, signal: AbortSignal) => Promise<void>;
   getAsset: (code: string, id: string, signal: AbortSignal) => Promise<Uint8Array>;
 }
@@ -23,7 +24,7 @@ export function createRoomServer(server: ServerClient): RoomServer {
   }
 
   return {
-    connect: () => openRoomSocket(server),
+    connect: (signal) => openRoomSocket(server, signal),
 
     async putAsset(code, id, bytes, signal) {
       await transfer({

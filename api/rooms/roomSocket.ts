@@ -70,7 +70,11 @@ function asRoomSocket(socket: Socket, memberId: string): RoomSocket {
   };
 }
 
-function connectAs(url: string, { token, memberId }: Credentials): Promise<RoomSocket> {
+function connectAs(
+  url: string,
+  { token, memberId }: Credentials,
+  signal?: AbortSignal,
+): Promise<RoomSocket> {
   const socket = io(url, {
     auth: { token },
     transports: ['websocket'],
@@ -81,20 +85,26 @@ function connectAs(url: string, { token, memberId }: Credentials): Promise<RoomS
   return new Promise((resolve, reject) => {
     socket.once('connect', () => resolve(asRoomSocket(socket, memberId)));
     socket.once('disconnect', () => reject(new RoomError('unreachable')));
-    socket.once('connect_error', ({ message }) => {
-      reject(roomErrorFrom({ error: message }));
+    const giveUp = (error?: Error): void => {
+      if (socket.connected) return;
+      reject(roomErrorFrom({ error: error?.message }));
       socket.disconnect();
-    });
+    };
+    socket.once('connect_error', giveUp);
+    signal?.addEventListener('abort', () => giveUp());
   });
 }
 
 /** Connects, signing in when first needed and once more if the token is refused. */
-export async function openRoomSocket(server: ServerClient): Promise<RoomSocket> {
+export async function openRoomSocket(
+  server: ServerClient,
+  signal?: AbortSignal,
+): Promise<RoomSocket> {
   const credentials = await server.getCredentials();
   try {
-    return await connectAs(server.url, credentials);
+    return await connectAs(server.url, credentials, signal);
   } catch (error) {
     if (!(error instanceof RoomError) || error.code !== 'unauthorized') throw error;
-    return connectAs(server.url, await server.getCredentials(credentials.token));
+    return connectAs(server.url, await server.getCredentials(credentials.token), signal);
   }
 }

@@ -91,8 +91,8 @@ export async function takeSeat(
     });
   }
 
-  async function tryToRejoin(): Promise<void> {
-    const socket = await server.connect().catch(() => null);
+  async function tryToRejoin(stopped: AbortSignal): Promise<void> {
+    const socket = await server.connect(stopped).catch(() => null);
     // Tries overlap, and the server keeps only the newest connection to join.
     if (!socket || seated || isRejoining || isOver) return socket?.close();
     if (socket.memberId !== first.memberId) {

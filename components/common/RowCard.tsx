@@ -42,11 +42,12 @@ export function RowCard({
         )}
       </View>
       {isSelected && <Icon name="check-circle" />}
+      {isDisabled && <Icon name="lock-outline" tone="quiet" />}
     </>
   );
 
   return (
-    <View style={[styles.card, isSelected && styles.selected]}>
+    <View style={[styles.card, isSelected && styles.selected, isDisabled && styles.locked]}>
       {onPress ? (
         <Tappable
           label={detail ? `${name}, ${detail}` : name}
@@ -78,7 +79,10 @@ const styles = StyleSheet.create({
     backgroundColor: colors.paper,
   },
   selected: { borderColor: colors.accent, backgroundColor: colors.accentSoft },
+  locked: { backgroundColor: colors.field },
   content: {
+    // A disabled row still has something to say, so it is locked and not faded.
+    opacity: 1,
     flex: 1,
     flexDirection: 'row',
     alignItems: 'center',

@@ -38,9 +38,9 @@ export function Tappable({
       delayLongPress={LONG_PRESS_MS}
       style={({ pressed }) => [
         styles.target,
+        isDisabled && effects.disabled,
         style,
         pressed && effects.pressed,
-        isDisabled && effects.disabled,
       ]}
     >
       {children}

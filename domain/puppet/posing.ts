@@ -72,14 +72,12 @@ export function rigOf(parts: PartArt[]): Rig {
 
 /** Where a point drawn on a part ends up. */
 export function placePoint({ pivot, at, degrees, facing }: Placement, point: Point): Point {
-  'worklet';
   const moved = { x: at.x + (point.x - pivot.x) * facing, y: at.y + point.y - pivot.y };
   return rotateAbout(moved, at, degrees);
 }
 
 /** Poses a figure within figure space. Moving it to the pose's x and y is left to the stage. */
 export function poseFigure(rig: Rig, { angles, facing, headTurned }: Pose): PosedFigure {
-  'worklet';
   const hang = (kind: PartKind, parent: Placement): Placement => ({
     pivot: rig.pivots[kind],
     at: placePoint(parent, rig.pivots[kind]),
@@ -87,9 +85,11 @@ export function poseFigure(rig: Rig, { angles, facing, headTurned }: Pose): Pose
     facing,
   });
 
-  const pivot = rig.pivots.torso;
-  const at = { x: facing === 1 ? pivot.x : FIGURE_SIZE - pivot.x, y: pivot.y };
-  const torso = { pivot, at, degrees: angles.torso, facing };
+  // The torso tilts about the waist, so that a figure keeps its feet on the ground when it bows.
+  const waist = rig.pivots.legs;
+  const at = { x: facing === 1 ? waist.x : FIGURE_SIZE - waist.x, y: waist.y };
+  const tilted = { pivot: waist, at, degrees: angles.torso, facing };
+  const torso = { ...tilted, pivot: rig.pivots.torso, at: placePoint(tilted, rig.pivots.torso) };
   const head = hang('head', torso);
   if (headTurned) head.facing = facing === 1 ? -1 : 1;
   const upperArmL = hang('upperArmL', torso);

@@ -6,7 +6,8 @@ import type { Point, Size } from '@/types/geometry';
 import type { Pose } from '@/types/pose';
 import { placeOnCloth, type Staging } from './layout';
 
-export const GRIPS = ['body', 'nearArm', 'farArm'] as const;
+/** The body comes last, so that its handle lies on top where they crowd. */
+export const GRIPS = ['farArm', 'nearArm', 'body'] as const;
 export type Grip = (typeof GRIPS)[number];
 
 /** Pulled down against the ground, a figure bows by this much for each point. */

@@ -45,7 +45,6 @@ export function fitCloth(room: Size): Size {
 
 /** Where figure space lies on the cloth, for a figure whose pose has this x and y. */
 export function placeOnCloth(cloth: Size, staging: Staging, { x, y }: Point): Viewport {
-  'worklet';
   const { figureHeight, middle, feet } = staging;
   const side = cloth.height * figureHeight;
   return {

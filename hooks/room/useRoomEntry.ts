@@ -1,6 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useEffect } from 'react';
 import { useController, useForm, type Control } from 'react-hook-form';
+import { Keyboard } from 'react-native';
 import { z } from 'zod';
 import { useStores } from '@/context/AppContext';
 import { requiredText, TEXT_LIMITS } from '@/domain/text';
@@ -68,6 +69,7 @@ export function useRoomEntry(): RoomEntry {
   );
 
   async function enter({ nickname, code, scriptId }: EntryForm): Promise<void> {
+    Keyboard.dismiss();
     settings.getState().change({ nickname });
     if (!isOnline) throw new Error(OFFLINE);
     const script = way.value === 'host' && scripts.getState().find(scriptId);

@@ -36,11 +36,15 @@ test('an upright figure that faces left mirrors one that faces right', () => {
   fc.assert(mirrors, { seed: 2 });
 });
 
-test.each([1, -1] as const)('a clockwise tilt swings the legs left when facing %d', (facing) => {
-  const legsAt = (torso: number) =>
-    poseFigure(rig, { ...REST_POSE, facing, angles: { ...REST_POSE.angles, torso } }).parts.legs.at;
+const tilted = (torso: number, facing: Facing = 1) =>
+  poseFigure(rig, { ...REST_POSE, facing, angles: { ...REST_POSE.angles, torso } }).parts;
 
-  expect(legsAt(30).x).toBeLessThan(legsAt(0).x);
+test.each([1, -1] as const)('a clockwise tilt takes the head right when facing %d', (facing) => {
+  expect(tilted(30, facing).head.at.x).toBeGreaterThan(tilted(0, facing).head.at.x);
+});
+
+test('a bow leaves the waist where it was', () => {
+  expect(distance(tilted(60).legs.at, tilted(0).legs.at)).toBeCloseTo(0);
 });
 
 test('at rest one hand is before the chest and the other behind it', () => {
