@@ -59,7 +59,7 @@ module.exports = {
       ...plainNode,
       displayName: 'browser',
       testMatch: ['<rootDir>/test/**/*.browser.test.ts'],
-      globalSetup: '<rootDir>/test/support/exportPreview.js',
+      globalSetup: '<rootDir>/dev/preview/exportPreview.js',
     },
   ],
 };

@@ -15,7 +15,7 @@ export const PING_INTERVAL_MS = 1_000;
 /** A member who is silent for this long shows as disconnected. */
 export const MEMBER_SILENCE_MS = 10_000;
 /** A show ends when its host is silent for this long, so that the guests know within 10 s. */
-export const SHOW_HOST_SILENCE_MS = 9_000;
+export const SHOW_HOST_SILENCE_MS = 8_500;
 /** A lobby waits longer: phones stop their sockets while the host sends the code in another app. */
 export const LOBBY_HOST_SILENCE_MS = 3 * 60_000;
 export const ROOM_LIFETIME_MS = 6 * 60 * 60_000;

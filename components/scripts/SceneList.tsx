@@ -4,6 +4,7 @@ import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import ReorderableList from 'react-native-reorderable-list';
 import { Section } from '@/components/common/Section';
 import { MAX_SCENES } from '@/domain/script/schema';
+import { sceneAfter } from '@/domain/stage/sceneFlow';
 import { space } from '@/styles/theme';
 import type { Scene } from '@/types/script';
 import { AddButton } from './AddButton';
@@ -42,6 +43,7 @@ export function SceneList({
         renderItem={({ item: scene }) => (
           <SceneRow
             scene={scene}
+            isLastOfItsPath={!sceneAfter(scenes, scene.id)}
             onOpen={() => onOpen(scene.id)}
             onMore={() => ask({ kind: 'menu', scene })}
           />

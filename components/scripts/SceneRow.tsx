@@ -11,19 +11,22 @@ import type { Scene } from '@/types/script';
 
 interface SceneRowProps {
   scene: Scene;
+  /** No scene follows it. */
+  isLastOfItsPath: boolean;
   onOpen: () => void;
   onMore: () => void;
 }
 
-export function SceneRow({ scene, onOpen, onMore }: SceneRowProps): ReactElement {
+export function SceneRow({ scene, isLastOfItsPath, onOpen, onMore }: SceneRowProps): ReactElement {
   const startDrag = useReorderableDrag();
   const name = nameOfScene(scene);
   const choiceCount = scene.branches.length;
+  const note = choiceCount > 0 ? countOf(choiceCount, 'choice') : isLastOfItsPath && 'Ending';
 
   return (
     <View style={styles.row}>
       <RowCard
-        name={choiceCount > 0 ? `${name} · ${countOf(choiceCount, 'choice')}` : name}
+        name={note ? `${name} · ${note}` : name}
         detail={openingOf(scene)}
         leading={
           <StoredPicture path={selectedBackdropPath(scene)} icon="image-filter-hdr" isTile />

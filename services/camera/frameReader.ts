@@ -23,7 +23,11 @@ interface FrameReaderParts {
   report: (sighting: HandSighting) => void;
 }
 
-function readImage(frame: Frame, resize: ResizePlugin['resize'], mounting: Mounting): RgbImage {
+export function readImage(
+  frame: Frame,
+  resize: ResizePlugin['resize'],
+  mounting: Mounting,
+): RgbImage {
   'worklet';
   const { rotation, mirror } = mirrorViewOf(frame, mounting);
   // The plugin scales before it turns, and crops unless the frame's shape is kept.

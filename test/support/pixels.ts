@@ -33,3 +33,20 @@ export function readPixels(source: SkImage | Uint8Array) {
 export function brightness({ red, green, blue }: Pixel) {
   return (red + green + blue) / 3;
 }
+
+export const isRed = ({ red, green }: Pixel) => red > 150 && green < red * 0.4;
+
+export const isGreen = ({ red, green }: Pixel) => green > red + 20;
+
+/** Where a figure of one colour stands, and how far its head is to the right of its middle. */
+export function findFigure(
+  picture: ReturnType<typeof readPixels>,
+  isItsColor: (pixel: Pixel) => boolean,
+) {
+  const xs = picture
+    .all()
+    .flatMap((pixel, index) => (isItsColor(pixel) ? index % picture.width : []));
+  if (xs.length < 1000) throw new Error('No figure of that colour is in the picture.');
+  const meanOf = (values: number[]) => values.reduce((sum, x) => sum + x) / values.length;
+  return { x: meanOf(xs), lean: meanOf(xs.slice(0, xs.length / 20)) - meanOf(xs) };
+}

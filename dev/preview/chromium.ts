@@ -1,14 +1,14 @@
 import { once } from 'node:events';
 import { createServer } from 'node:http';
-import { chromium, type Page } from 'playwright-core';
+import type { AddressInfo } from 'node:net';
+import { chromium, type Locator, type Page } from 'playwright-core';
 import sirv from 'sirv';
 import which from 'which';
 import type { MemoryServices } from '@/dev/memory/memoryServices';
 
-export const PORTRAIT = { width: 390, height: 844 };
-export const LANDSCAPE = { width: 844, height: 390 };
+const PORTRAIT = { width: 390, height: 844 };
 
-function findChromium() {
+function findChromium(): string {
   const names = ['chromium', 'chromium-browser', 'google-chrome'];
   const found =
     process.env.CHROMIUM_PATH ??
@@ -17,7 +17,7 @@ function findChromium() {
   return found;
 }
 
-async function copyStorage(page: Page, { records, files }: MemoryServices) {
+async function copyStorage(page: Page, { records, files }: MemoryServices): Promise<void> {
   const stored = {
     records: [...records.contents],
     files: [...files.contents].map(([path, bytes]) => [
@@ -34,7 +34,8 @@ async function copyStorage(page: Page, { records, files }: MemoryServices) {
   })(${JSON.stringify(stored)})`);
 }
 
-const appIsOpen = (page: Page) => page.getByRole('tab', { name: 'Workshop' }).waitFor();
+const appIsOpen = (page: Page): Promise<void> =>
+  page.getByRole('tab', { name: 'Workshop' }).waitFor();
 
 interface PhoneOptions {
   /** A phone in memory whose records and files this one starts with. */
@@ -45,11 +46,16 @@ interface PhoneOptions {
   permissions?: string[];
 }
 
+export interface PreviewBrowser {
+  openPhone: (options?: PhoneOptions) => Promise<Page>;
+  close: () => Promise<void>;
+}
+
 /** Serves the preview and starts Chromium. Each `openPhone` is a browser context of its own. */
-export async function startBrowser(args: string[] = []) {
+export async function startBrowser(args: string[] = []): Promise<PreviewBrowser> {
   const site = createServer(sirv('dev/.cache/preview', { dev: true })).listen(0, '127.0.0.1');
   await once(site, 'listening');
-  const previewUrl = process.env.PREVIEW_URL ?? `http://127.0.0.1:${site.address().port}`;
+  const previewUrl = `http://127.0.0.1:${(site.address() as AddressInfo).port}`;
   const browser = await chromium.launch({
     executablePath: findChromium(),
     args: ['--enable-unsafe-swiftshader', ...args],
@@ -77,6 +83,6 @@ export async function startBrowser(args: string[] = []) {
   };
 }
 
-export function button(page: Page, name: string | RegExp) {
+export function button(page: Page, name: string | RegExp): Locator {
   return page.getByRole('button', { name, exact: true });
 }

@@ -1,8 +1,7 @@
 const { execFileSync } = require('node:child_process');
 
-/** Builds the static preview once for all browser tests, unless PREVIEW_URL names a running one. */
+/** Builds the static preview that browser tests and benchmarks open. */
 module.exports = async () => {
-  if (process.env.PREVIEW_URL) return;
   const expo = require.resolve('expo/bin/cli');
   execFileSync(
     process.execPath,
