@@ -22,7 +22,10 @@ export async function loadLiteRtModels(
     ModuleFactory: () =>
       createWasm({ locateFile: () => wasmLocation, printErr: printUnlessChatter }),
   });
-  await loadLiteRt('already-loaded.js');
+  // It also warns wherever there is no WebGPU, which we do not use.
+  const { warn } = console;
+  console.warn = () => {};
+  await loadLiteRt('already-loaded.js').finally(() => (console.warn = warn));
   const models = {
     palm: await loadAndCompile(files.palm, { accelerator: 'wasm' }),
     landmarks: await loadAndCompile(files.landmarks, { accelerator: 'wasm' }),

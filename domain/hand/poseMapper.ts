@@ -9,10 +9,13 @@ import { nextPinch, NO_PINCH } from './pinch';
 import { stagePoint } from './reach';
 import { smoothingAlpha } from './smoothing';
 
-export const REST_AFTER_MS = 1000;
+const REST_AFTER_MS = 1000;
 
 /** The way back to rest is an ease of about half a second, whatever smoothing is set. */
 const REST_SMOOTHING = 0.85;
+
+/** A finger that is uncurling can point wide for a frame. No arm swings as fast as that. */
+const MAX_ARM_DEGREES_A_MS = 0.6;
 
 export interface MappedPose {
   pose: Pose;
@@ -56,15 +59,19 @@ export function createPoseMapper(smoothing: number, rest: Pose = REST_POSE): Pos
       if (landmarks) {
         seenAtMs = timeMs;
         const isNewPinch = pinch.phase === 'held' && !wasPinchHeld;
+        const reach = MAX_ARM_DEGREES_A_MS * (timeMs - steppedAtMs);
+        const swing = (from: number, to: number): number => clamp(to, from - reach, from + reach);
+        const { upperArmL, upperArmR } = target.angles;
         target = {
           ...rest,
           ...stagePoint(landmarks[WRIST], frame),
           angles: {
             ...rest.angles,
             torso: clamp(handTilt(landmarks), -MAX_JOINT_DEGREES, MAX_JOINT_DEGREES),
-            upperArmL: farArmAngle(landmarks),
+            upperArmL: swing(upperArmL, farArmAngle(landmarks)),
             // The index finger is busy during a pinch, so its arm waits.
-            upperArmR: pinch.phase === 'open' ? nearArmAngle(landmarks) : target.angles.upperArmR,
+            upperArmR:
+              pinch.phase === 'open' ? swing(upperArmR, nearArmAngle(landmarks)) : upperArmR,
           },
           headTurned: isNewPinch ? !target.headTurned : target.headTurned,
         };

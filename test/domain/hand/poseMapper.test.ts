@@ -49,6 +49,13 @@ test('spreading the little finger lifts only the far arm', () => {
   });
 });
 
+test('a finger that flicks for one frame swings its arm by no more than 20°', () => {
+  const show = startMapper();
+  show({});
+
+  expect(show({ indexSpread: 25 }).angles.upperArmR).toBeCloseTo(-20, 0);
+});
+
 test('no hand takes a joint past 75°', () => {
   const degrees = fc.integer({ min: -110, max: 110 });
   const staysInRange = fc.property(
