@@ -1,3 +1,4 @@
+import { remember } from '@/domain/remember';
 import { removeLeftovers } from '@/repositories/puppetLeftovers';
 import {
   readPart,
@@ -41,6 +42,8 @@ export function createPuppetSaver(
   const { records, createId } = services;
   const { save } = saves.getState();
   const unsaved = new Map<string, UnsavedWork>();
+  // The puppet in hand keeps its parts in memory, so that each step need not work out its hide again.
+  let inHand = { puppetId: '', parts: new Map<PartKind, StoredPart>() };
 
   function unsavedWorkOf(puppetId: string): UnsavedWork {
     const work = unsaved.get(puppetId) ?? { parts: new Map(), summaryTurn: null };
@@ -65,8 +68,17 @@ export function createPuppetSaver(
   }
 
   async function newestPart(puppetId: string, kind: PartKind): Promise<StoredPart> {
-    const waiting = unsaved.get(puppetId)?.parts.get(kind);
-    if (waiting) return waiting;
+    if (inHand.puppetId !== puppetId) inHand = { puppetId, parts: new Map() };
+    const { parts } = inHand;
+    const part =
+      parts.get(kind) ??
+      unsaved.get(puppetId)?.parts.get(kind) ??
+      (await storedPart(puppetId, kind));
+    // A stroke that was made while the record was being read is newer.
+    return remember(parts, kind, () => part);
+  }
+
+  async function storedPart(puppetId: string, kind: PartKind): Promise<StoredPart> {
     const reading = await readPart(records, puppetId, kind);
     if (reading.status === 'read') return reading.value;
     throw new UnreadablePuppetError(reading.status === 'too-new' ? 'too-new' : 'damaged');
@@ -86,6 +98,7 @@ export function createPuppetSaver(
     readParts: (puppetId) => Promise.all(PART_KINDS.map((kind) => newestPart(puppetId, kind))),
 
     savePart(part) {
+      if (inHand.puppetId === part.puppetId) inHand.parts.set(part.kind, part);
       unsavedWorkOf(part.puppetId).parts.set(part.kind, part);
       save(part.puppetId, () => writeUnsaved(part.puppetId));
     },

@@ -9,7 +9,7 @@ import { recordPicture } from '@/drawing/recordPicture';
 import { paintFrame } from '@/drawing/workbench/paintFrame';
 import { useCanvasTouches } from '@/hooks/workshop/useCanvasTouches';
 import type { Editor } from '@/hooks/workshop/useEditor';
-import { useBacklight, useSheets } from '@/hooks/workshop/useWorkbenchImages';
+import { useBacklight, useTiles } from '@/hooks/workshop/useWorkbenchImages';
 import { useZoom } from '@/hooks/workshop/useZoom';
 import { radii } from '@/styles/theme';
 import type { Size } from '@/types/geometry';
@@ -24,7 +24,7 @@ interface WorkbenchProps {
 export function Workbench({ editor, size }: WorkbenchProps): ReactElement {
   const { look, kit } = editor;
   const zoom = useZoom(look.markings.box, size);
-  const sheets = useSheets(look, zoom.coverages);
+  const tiles = useTiles(look, zoom.tileBoxes);
   const backlight = useBacklight(size, editor.isBacklit);
   const { gesture, touches, lifted } = useCanvasTouches(
     zoom.framing,
@@ -37,7 +37,7 @@ export function Workbench({ editor, size }: WorkbenchProps): ReactElement {
   const picture = useDerivedValue(() => {
     const { viewport, line } = touches.get();
     const lines = [...lifted.get().map(({ points }) => points), line];
-    const frame = { size, viewport, sheets: sheets.get(), lines, tip, backlight: backlight.get() };
+    const frame = { size, viewport, tiles: tiles.get(), lines, tip, backlight: backlight.get() };
     return recordPicture((canvas) => paintFrame(canvas, frame));
   });
 

@@ -1,5 +1,5 @@
 import { boxAbout, boxesOverlap, itemsNear } from '@/domain/boxes';
-import { hasHideAt, hideNear, hideOf, rework, type Hide } from '@/domain/puppet/hide';
+import { hasHideAt, hideNear, hideOf, recut, type Hide } from '@/domain/puppet/hide';
 import type { Cut } from '@/domain/puppet/openings';
 import {
   distanceToPatch,
@@ -36,7 +36,7 @@ function withCuts(piece: Workpiece, cuts: Patch[]): Workpiece {
   if (cutPaths.length === piece.part.cutPaths.length) return piece;
   refuseIfFull({ ...piece.part, cutPaths });
 
-  const part = rework(piece.part, { cutPaths });
+  const part = recut(piece.part, cutPaths);
   if (!piece.joints.every((joint) => hasHideAt(hideOf(part), joint))) {
     throw new Refusal('That cut would part two joints, and the puppet would fall apart.');
   }
@@ -76,5 +76,5 @@ export function mend(piece: Workpiece, tap: Point, reach: number): Workpiece {
     (hasFallenOut ? nearestPatch(freeingCuts(), tap, FIGURE_SIZE) : undefined);
   if (!mended) throw new Refusal('There is no cut there. Tap the one that you want to close.');
   const cutPaths = piece.part.cutPaths.filter((path) => path !== mended.path);
-  return { ...piece, part: rework(piece.part, { cutPaths }) };
+  return { ...piece, part: recut(piece.part, cutPaths) };
 }

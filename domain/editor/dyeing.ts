@@ -1,4 +1,4 @@
-import { hideOf, rework } from '@/domain/puppet/hide';
+import { hideOf } from '@/domain/puppet/hide';
 import { patchHolds, rimsMeet, toPatch } from '@/domain/puppet/patch';
 import { encodePath } from '@/domain/puppet/path';
 import { traditionalFills } from '@/domain/puppet/templates/figures';
@@ -17,8 +17,9 @@ function areAlike(fills: Fill[], others: Fill[]): boolean {
 
 function withFills(piece: Workpiece, fills: Fill[]): Workpiece {
   if (areAlike(fills, piece.part.fills)) return piece;
-  refuseIfFull({ ...piece.part, fills });
-  return { ...piece, part: rework(piece.part, { fills }) };
+  const part = { ...piece.part, fills };
+  refuseIfFull(part);
+  return { ...piece, part };
 }
 
 /** Lays dyes over what is there. An earlier dye of the very same area is dropped, being hidden. */

@@ -3,7 +3,7 @@ import { distance } from '@/domain/points';
 import type { Viewport } from '@/types/editor';
 import type { Box, Point } from '@/types/geometry';
 
-export const MAX_ZOOM = 10;
+const MAX_ZOOM = 10;
 
 /** A part's box in figure space, and the box on the canvas that it fills before any zoom. */
 export interface Framing {
@@ -14,11 +14,6 @@ export interface Framing {
 export function toFigure({ x, y, scale }: Viewport, point: Point): Point {
   'worklet';
   return { x: (point.x - x) / scale, y: (point.y - y) / scale };
-}
-
-export function toFigureBox(viewport: Viewport, box: Box): Box {
-  const { scale } = viewport;
-  return { ...toFigure(viewport, box), width: box.width / scale, height: box.height / scale };
 }
 
 function centreOf({ x, y, width, height }: Box): Point {

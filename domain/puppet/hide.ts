@@ -108,21 +108,23 @@ function openHide(part: PartArt): Hide {
   return recarve({ blank, openings: [], body: bodyOf(blank, []), holes: [] }, part.cutPaths);
 }
 
-const knownHides = new WeakMap<PartArt, Hide>();
+const knownHides = new WeakMap<string[], Map<string, Hide>>();
 
-/** Worked out once for each state of a part, and shared by the editor and every picture of it. */
-export function hideOf(part: PartArt): Hide {
-  return remember(knownHides, part, () => openHide(part));
+function rememberHide({ cutPaths, outlinePath }: PartArt, workOut: () => Hide): Hide {
+  const byOutline = remember(knownHides, cutPaths, () => new Map<string, Hide>());
+  return remember(byOutline, outlinePath, workOut);
 }
 
-/** The part with other cuts or dyes. Its hide follows from the one before, which is far quicker. */
-export function rework<Part extends PartArt>(
-  part: Part,
-  work: Partial<Pick<PartArt, 'cutPaths' | 'fills'>>,
-): Part {
-  const reworked = { ...part, ...work };
-  knownHides.set(reworked, work.cutPaths ? recarve(hideOf(part), work.cutPaths) : hideOf(part));
-  return reworked;
+/** Worked out once for a part's cuts, and shared by the editor and every picture of the part. */
+export function hideOf(part: PartArt): Hide {
+  return rememberHide(part, () => openHide(part));
+}
+
+/** The part with other cuts. Its hide follows from the one before, which is far quicker. */
+export function recut<Part extends PartArt>(part: Part, cutPaths: string[]): Part {
+  const changed = { ...part, cutPaths };
+  rememberHide(changed, () => recarve(hideOf(part), cutPaths));
+  return changed;
 }
 
 /** The hide's outer ring and its holes, leaving out holes that lie clear of the box. */

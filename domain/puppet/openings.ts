@@ -1,7 +1,7 @@
 import { FillRule, isPositive, reversePath, union } from 'clipper2-ts';
 import { itemsNear, joinBoxes, overlappingPairs } from '@/domain/boxes';
 import { boxAround } from '@/domain/points';
-import type { Point } from '@/types/geometry';
+import type { Point, Shape } from '@/types/geometry';
 import { patchHolds, rimsMeet, toPatch, type Patch } from './patch';
 import { decodePath } from './path';
 
@@ -26,10 +26,18 @@ export interface Opening extends Patch {
   shapesEdge: boolean;
 }
 
+/** Most cuts touch nothing, and so are spared Clipper, which is slow without a JIT. */
+function merge(rings: Shape): Shape {
+  const areApart =
+    rings.every(isPositive) &&
+    !overlappingPairs(rings.map((ring) => toPatch([ring]))).some(([a, b]) => rimsMeet(a, b));
+  return areApart ? rings : union(rings, FillRule.NonZero);
+}
+
 function toOpening(blank: Blank, group: Cut[]): Opening {
   const cuts = [...group].sort((a, b) => (a.path < b.path ? -1 : 1));
   const rings = cuts.flatMap((cut) => cut.shape);
-  const taken = { shape: union(rings, FillRule.NonZero), box: boxAround(rings.flat()) };
+  const taken = { shape: merge(rings), box: boxAround(rings.flat()) };
   const holes = taken.shape.filter(isPositive).map((ring) => toPatch([reversePath(ring)]));
   const shapesEdge = rimsMeet(blank, taken) || holes.some((hole) => patchHolds(hole, blank.pivot));
   return { ...taken, cuts, holes, shapesEdge };

@@ -11,7 +11,7 @@ import {
 import type { Tip, Viewport } from '@/types/editor';
 import type { Point, Size } from '@/types/geometry';
 import { paintImage } from '../paintImage';
-import type { Sheet } from './sheets';
+import type { Tile } from './tiles';
 
 const PENCIL_COLOR = '#2B1408';
 const PENCIL_WIDTH_PT = 2.5;
@@ -19,9 +19,9 @@ const PENCIL_WIDTH_PT = 2.5;
 export interface WorkbenchFrame {
   size: Size;
   viewport: Viewport;
-  /** Each lies over the one before: the whole part, then a sharp close-up. */
-  sheets: Sheet[];
-  /** Strokes that are not in the sheets yet: the one under the finger, and any being worked out. */
+  /** Those of the whole part, then those of a sharp close-up, which cover them. */
+  tiles: Tile[];
+  /** Strokes that are not in the tiles yet: the one under the finger, and any being worked out. */
   lines: Point[][];
   tip: Tip;
   /** The lit cloth, while the backlight is on. */
@@ -66,7 +66,7 @@ function paintLine(canvas: SkCanvas, line: Point[], tip: Tip, scale: number): vo
 /** One frame of the workbench, on a transparent ground. It runs on the UI thread. */
 export function paintFrame(
   canvas: SkCanvas,
-  { size, viewport, sheets, lines, tip, backlight }: WorkbenchFrame,
+  { size, viewport, tiles, lines, tip, backlight }: WorkbenchFrame,
 ): void {
   'worklet';
   const paint = Skia.Paint();
@@ -76,16 +76,7 @@ export function paintFrame(
   canvas.save();
   canvas.translate(viewport.x, viewport.y);
   canvas.scale(viewport.scale, viewport.scale);
-  for (const { image, coverage } of sheets) {
-    const { box, pixelsAUnit } = coverage;
-    const covered = {
-      x: box.x,
-      y: box.y,
-      width: image.width() / pixelsAUnit,
-      height: image.height() / pixelsAUnit,
-    };
-    paintImage(canvas, image, covered, paint);
-  }
+  for (const { image, box } of tiles) paintImage(canvas, image, box, paint);
   for (const line of lines) {
     if (line.length > 0) paintLine(canvas, line, tip, viewport.scale);
   }

@@ -60,7 +60,7 @@ export function useCanvasTouches(
       'worklet';
       const before = touches.get();
       touches.set(lift(before, changedTouches));
-      if (before.line.length === 0) scheduleOnRN(onViewport, before.viewport);
+      if (before.fingers.length > 1) scheduleOnRN(onViewport, before.viewport);
     };
 
     return Gesture.Pan()

@@ -5,13 +5,8 @@ import { useSharedValue, type SharedValue } from 'react-native-reanimated';
 import { scheduleOnUI } from 'react-native-worklets';
 import type { Look } from '@/domain/editor/look';
 import { bakeCloth } from '@/drawing/stagePainter';
-import {
-  updateSheets,
-  type Coverage,
-  type PaintedLook,
-  type Sheet,
-} from '@/drawing/workbench/sheets';
-import type { Size } from '@/types/geometry';
+import { updateTiles, type PaintedLook, type Tile } from '@/drawing/workbench/tiles';
+import type { Box, Size } from '@/types/geometry';
 
 /** Frees an image on the UI thread, after the change that stops that thread from drawing it. */
 function retire(image: SkImage): void {
@@ -21,30 +16,30 @@ function retire(image: SkImage): void {
   });
 }
 
-export function useSheets(look: Look, coverages: Coverage[]): SharedValue<Sheet[]> {
-  const sheets = useSharedValue<Sheet[]>([]);
+export function useTiles(look: Look, boxes: Box[]): SharedValue<Tile[]> {
+  const tiles = useSharedValue<Tile[]>([]);
   const painted = useRef<PaintedLook>(null);
 
   useEffect(() => {
     const before = painted.current;
-    const after = updateSheets(before, look, coverages);
+    const after = updateTiles(before, look, boxes);
     painted.current = after;
-    sheets.set(after.sheets);
-    before?.sheets
-      .filter((sheet) => !after.sheets.includes(sheet))
+    tiles.set(after.tiles);
+    before?.tiles
+      .filter((tile) => !after.tiles.includes(tile))
       .forEach(({ image }) => retire(image));
-  }, [look, coverages, sheets]);
+  }, [look, boxes, tiles]);
 
   useEffect(
     () => () => {
-      sheets.set([]);
-      painted.current?.sheets.forEach(({ image }) => retire(image));
+      tiles.set([]);
+      painted.current?.tiles.forEach(({ image }) => retire(image));
       painted.current = null;
     },
-    [sheets],
+    [tiles],
   );
 
-  return sheets;
+  return tiles;
 }
 
 export function useBacklight(size: Size, isOn: boolean): SharedValue<SkImage | null> {

@@ -1,7 +1,7 @@
 import { useCallback, useMemo, useState } from 'react';
 import { PixelRatio } from 'react-native';
-import { fitViewport, toFigureBox, type Framing } from '@/domain/editor/viewport';
-import type { Coverage } from '@/drawing/workbench/sheets';
+import { fitViewport, type Framing } from '@/domain/editor/viewport';
+import { tileBoxes } from '@/drawing/workbench/tiles';
 import { space, TOUCH_SIZE } from '@/styles/theme';
 import type { Viewport } from '@/types/editor';
 import type { Box, Size } from '@/types/geometry';
@@ -22,32 +22,27 @@ interface Zoom {
   /** Where the last pinch left it. */
   viewport: Viewport;
   /** The whole part, which shows while pinching, and then what is in view if that is less. */
-  coverages: Coverage[];
+  tileBoxes: Box[];
   isFitted: boolean;
   settle: (viewport: Viewport) => void;
   fit: () => void;
 }
 
 /** A part starts fitted to the canvas, and is fitted again when either of them changes. */
-export function useZoom(part: Box, { width, height }: Size): Zoom {
+export function useZoom(part: Box, size: Size): Zoom {
   const fitted = useMemo(() => {
-    const framing = framingOf(part, { width, height });
+    const framing = framingOf(part, size);
     const viewport = fitViewport(framing);
-    return {
-      framing,
-      viewport,
-      coverages: [{ box: part, pixelsAUnit: viewport.scale * PixelRatio.get() }],
-    };
-  }, [part, width, height]);
+    return { framing, viewport, tileBoxes: tileBoxes(part, size, viewport, PixelRatio.get()) };
+  }, [part, size]);
   const [pinched, setPinched] = useState<typeof fitted | null>(null);
 
   const settle = useCallback(
     (viewport: Viewport) => {
-      const box = toFigureBox(viewport, { x: 0, y: 0, width, height });
-      const closeUp = { box, pixelsAUnit: viewport.scale * PixelRatio.get() };
-      setPinched({ ...fitted, viewport, coverages: [...fitted.coverages, closeUp] });
+      const closeUp = tileBoxes(part, size, viewport, PixelRatio.get());
+      setPinched({ ...fitted, viewport, tileBoxes: [...fitted.tileBoxes, ...closeUp] });
     },
-    [fitted, width, height],
+    [fitted, part, size],
   );
 
   const shown = pinched?.framing === fitted.framing ? pinched : fitted;

@@ -3,11 +3,19 @@ import { DYES } from '@/domain/puppet/dyes';
 import { renderImage } from '@/drawing/renderImage';
 import { bakeCloth } from '@/drawing/stagePainter';
 import { paintFrame } from '@/drawing/workbench/paintFrame';
-import { updateSheets } from '@/drawing/workbench/sheets';
+import { tileBoxes, updateTiles } from '@/drawing/workbench/tiles';
 import { brightness, readPixels } from '@/test/support/pixels';
 import { DOT, KNIFE, loopRound, openWorkbench } from '@/test/support/workbench';
 
-const coverages = [{ box: { x: 3900, y: 2100, width: 2200, height: 4500 }, pixelsAUnit: 0.1 }];
+const size = { width: 440, height: 900 };
+const viewport = { x: -780, y: -420, scale: 0.2 };
+const boxes = tileBoxes({ x: 4000, y: 2200, width: 2000, height: 4300 }, size, viewport, 1);
+const onScreen = (x: number, y: number) => [(x - 3900) / 5, (y - 2100) / 5] as const;
+
+function renderFrame(tiles, changes = {}) {
+  const frame = { size, viewport, tiles, lines: [], tip: { kind: 'pencil' }, backlight: null };
+  return renderImage(size, (canvas) => paintFrame(canvas, { ...frame, ...changes }));
+}
 
 describe('repainting only what changed gives the picture that a whole repaint does', () => {
   test.each([
@@ -22,44 +30,49 @@ describe('repainting only what changed gives the picture that a whole repaint do
   ])('after %s', (_, work) => {
     const bench = openWorkbench('carving');
     bench.stroke(DOT, [5000, 4500]);
-    const before = updateSheets(null, lookOf('carving', bench.piece()), coverages);
+    const before = updateTiles(null, lookOf('carving', bench.piece()), boxes);
 
     work(bench);
 
     const look = lookOf('carving', bench.piece());
     const [touchedUp, whole] = [before, null].map((earlier) =>
-      readPixels(updateSheets(earlier, look, coverages).sheets[0].image).all(),
+      renderFrame(updateTiles(earlier, look, boxes).tiles).encodeToBase64(),
     );
-    const shade = ({ red, alpha }) => (red * alpha) / 255;
-    expect(
-      whole.filter((pixel, index) => Math.abs(shade(pixel) - shade(touchedUp[index])) > 60),
-    ).toEqual([]);
+    expect(touchedUp).toBe(whole);
   });
 });
 
 describe('a frame', () => {
-  const size = { width: 220, height: 450 };
-  const onScreen = (x: number, y: number) => [(x - 3900) / 10, (y - 2100) / 10] as const;
-
   function paint(changes: object) {
     const bench = openWorkbench('carving');
     bench.stroke(DOT, [5000, 4500]);
-    const { sheets } = updateSheets(null, lookOf('carving', bench.piece()), coverages);
-    const frame = {
-      size,
-      sheets,
-      viewport: { x: -390, y: -210, scale: 0.1 },
-      lines: [],
-      tip: { kind: 'pencil' },
-      backlight: null,
-    };
-    return readPixels(renderImage(size, (canvas) => paintFrame(canvas, { ...frame, ...changes })));
+    const { tiles } = updateTiles(null, lookOf('carving', bench.piece()), boxes);
+    return readPixels(renderFrame(tiles, changes));
   }
 
   const lineAcross = [
     { x: 4400, y: 4500 },
     { x: 5600, y: 4500 },
   ];
+
+  test('draws no committed cut as a path', () => {
+    const bench = openWorkbench('carving');
+    bench.stroke(DOT, [5000, 4500]);
+    const { tiles } = updateTiles(null, lookOf('carving', bench.piece()), boxes);
+
+    renderImage(size, (canvas) => {
+      const drawPath = jest.spyOn(canvas, 'drawPath');
+      paintFrame(canvas, {
+        size,
+        viewport,
+        tiles,
+        lines: [lineAcross],
+        tip: { kind: 'pencil' },
+        backlight: null,
+      });
+      expect(drawPath).toHaveBeenCalledTimes(1);
+    });
+  });
 
   test('shows a cut that is not worked out yet', () => {
     const pixels = paint({ lines: [lineAcross], tip: { kind: 'blade', width: 60 } });
