@@ -1,8 +1,8 @@
 import { MEMBER_SILENCE_MS, POSES_A_SECOND } from '@/protocol/limits';
 import type { Identity } from '../auth/identify';
 
-/** A link that has stalled for a moment delivers this many poses at once, through no fault. */
-const POSE_BURST = 10;
+/** A link that has stalled for a second delivers this many poses at once, through no fault. */
+const POSE_BURST = POSES_A_SECOND;
 
 /** One phone's link to the server. Whatever carries it keeps `heardAtMs` up to date. */
 export interface Connection extends Identity {
