@@ -46,7 +46,7 @@ function randomCode(): string {
 }
 
 export function connectionsIn(room: Room): Connection[] {
-  return Array.from(room.seats.values(), (seat) => seat.connection);
+  return [...room.seats.values()].map((seat) => seat.connection);
 }
 
 export function createHouse(messenger: Messenger, now: () => number, limits: ServerLimits): House {

@@ -45,6 +45,12 @@ export function messengerOf(io: Server): Messenger {
   };
 }
 
+/** Writes take half of the CPU. Joining those of one turn lets a server that is behind catch up. */
+function writeTogether(link: Duplex): void {
+  link.cork();
+  setImmediate(() => link.uncork());
+}
+
 /** Answers a socket's requests in the order they came, whatever their arguments are. */
 function onEachRequest(
   socket: Socket,
@@ -84,6 +90,7 @@ export async function roomSockets(
     const address = addressOf(socket.request);
     // Any packet is a sign of life, the answer to a ping included.
     socket.conn.on('packet', () => (from.heardAtMs = now()));
+    socket.conn.on('flush', () => writeTogether(socket.request.socket));
     socket.on('disconnect', () => (from.isOpen = false));
     socket.on('pose', (body) => relayPose(house, messenger, from, body));
 
