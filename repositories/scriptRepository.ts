@@ -7,11 +7,19 @@ import { listRecords, writeRecord, type RecordListing } from './records';
 const KEY_PREFIX = 'script/';
 const BACKDROP_FOLDER = 'backdrops';
 
+/** Android writes a larger record, but cannot read it back. Only pages of emoji come near it. */
+const MAX_RECORD_BYTES = 1_900_000;
+const MOST_BYTES_A_CODE_UNIT = 3;
+
+const mostBytesOf = (script: Script): number =>
+  JSON.stringify(script).length * MOST_BYTES_A_CODE_UNIT;
+
 export function listScripts(records: RecordStorage): Promise<RecordListing<Script>> {
   return listRecords(records, KEY_PREFIX, scriptSchema);
 }
 
-export function writeScript(records: RecordStorage, script: Script): Promise<void> {
+export async function writeScript(records: RecordStorage, script: Script): Promise<void> {
+  if (mostBytesOf(script) > MAX_RECORD_BYTES) throw new Error('This script is too large to store.');
   return writeRecord(records, KEY_PREFIX + script.id, script);
 }
 

@@ -57,3 +57,14 @@ test('the pictures of a script that cannot be read are kept', async () => {
 
   expect(filePaths()).toHaveLength(3);
 });
+
+test('a script too large to be read back is reported as not saved, and the stored one stays', async () => {
+  await phone.saved();
+  const { scenes } = sampleScript({ scenes: Array(120).fill({ narration: '👨‍👩‍👧'.repeat(1000) }) });
+
+  phone.scripts.getState().edit(script.id, (current) => ({ ...current, scenes }));
+
+  expect(await phone.saved()).toBe(false);
+  await phone.saves.getState().discard();
+  expect((await phone.restart()).scripts.getState().scripts).toEqual([script]);
+});
