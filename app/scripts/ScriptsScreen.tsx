@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import emptyPicture from '@/assets/empty/scripts.webp';
 import { CardGrid } from '@/components/common/CardGrid';
 import { ConfirmDialog } from '@/components/common/ConfirmDialog';
 import { EmptyState } from '@/components/common/EmptyState';
@@ -9,7 +10,6 @@ import { UnreadableNotice } from '@/components/common/UnreadableNotice';
 import { ScriptCard } from '@/components/scripts/ScriptCard';
 import { titleOf } from '@/domain/script/display';
 import { useScriptList } from '@/hooks/scripts/useScriptList';
-import emptyPicture from '@/assets/empty/scripts.webp';
 
 export function ScriptsScreen(): ReactElement {
   const { scripts, puppets, faults, question, ask, create, open, remove } = useScriptList();
