@@ -1,4 +1,20 @@
-import { at, band, beads, circle, fist, fromPanels, garment, jointWheel, motif, openHand, ribbon, roundel, strands, type Panel, type PartDrawing } from '../kit';
+import {
+  at,
+  band,
+  beads,
+  circle,
+  fist,
+  fromPanels,
+  garment,
+  jointWheel,
+  motif,
+  openHand,
+  ribbon,
+  roundel,
+  strands,
+  type Panel,
+  type PartDrawing,
+} from '../kit';
 
 const SHOULDER = at(306, 424);
 const ELBOW = at(306, 560);

@@ -1,4 +1,24 @@
-import { at, band, beads, blossoms, border, circle, framed, fromPanels, garment, hips, join, leaves, medallion, motif, pompom, slits, standingCollar, strands, type PartDrawing } from '../kit';
+import {
+  at,
+  band,
+  beads,
+  blossoms,
+  border,
+  circle,
+  framed,
+  fromPanels,
+  garment,
+  hips,
+  join,
+  leaves,
+  medallion,
+  motif,
+  pompom,
+  slits,
+  standingCollar,
+  strands,
+  type PartDrawing,
+} from '../kit';
 
 const COLLAR_ROD = at(340, 370);
 const NECK = at(326, 366);

@@ -1,4 +1,24 @@
-import { at, band, blossoms, border, circle, fromPanels, garment, join, lace, pompom, ribbon, scroll, slits, strands, tassel, windows, without, type Panel, type PartDrawing } from '../kit';
+import {
+  at,
+  band,
+  blossoms,
+  border,
+  circle,
+  fromPanels,
+  garment,
+  join,
+  lace,
+  pompom,
+  ribbon,
+  scroll,
+  slits,
+  strands,
+  tassel,
+  windows,
+  without,
+  type Panel,
+  type PartDrawing,
+} from '../kit';
 
 const NECK_PIVOT = at(326, 366);
 

@@ -1,4 +1,25 @@
-import { at, band, border, fist, framed, fromPanels, garment, inset, jointWheel, lace, motif, openHand, pompom, ribbon, roundel, scroll, seam, tassel, type Panel, type PartDrawing } from '../kit';
+import {
+  at,
+  band,
+  border,
+  fist,
+  framed,
+  fromPanels,
+  garment,
+  inset,
+  jointWheel,
+  lace,
+  motif,
+  openHand,
+  pompom,
+  ribbon,
+  roundel,
+  scroll,
+  seam,
+  tassel,
+  type Panel,
+  type PartDrawing,
+} from '../kit';
 
 const SHOULDER = at(300, 340);
 const ELBOW = at(300, 488);

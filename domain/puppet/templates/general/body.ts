@@ -1,5 +1,30 @@
 import type { Shape } from '@/types/geometry';
-import { at, band, beads, border, circle, framed, fringe, fromPanels, join, jointWheel, lace, leaves, medallion, motif, peonies, put, scroll, seam, standingCollar, tassel, type Area, type Dye, type Panel, type PartDrawing } from '../kit';
+import {
+  at,
+  band,
+  beads,
+  border,
+  circle,
+  framed,
+  fringe,
+  fromPanels,
+  join,
+  jointWheel,
+  lace,
+  leaves,
+  medallion,
+  motif,
+  peonies,
+  put,
+  scroll,
+  seam,
+  standingCollar,
+  tassel,
+  type Area,
+  type Dye,
+  type Panel,
+  type PartDrawing,
+} from '../kit';
 import { tigerMask } from './tiger';
 
 const COLLAR_ROD = at(316, 288);

@@ -1,4 +1,19 @@
-import { at, band, circle, framed, fromPanels, join, lace, pompom, scroll, slits, strands, windows, type Panel, type PartDrawing } from '../kit';
+import {
+  at,
+  band,
+  circle,
+  framed,
+  fromPanels,
+  join,
+  lace,
+  pompom,
+  scroll,
+  slits,
+  strands,
+  windows,
+  type Panel,
+  type PartDrawing,
+} from '../kit';
 
 const NECK_PIVOT = at(300, 284);
 

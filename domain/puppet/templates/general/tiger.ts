@@ -1,6 +1,18 @@
 // The tiger that guards a general's belly. Its right half is drawn, round its nose at (0, 0).
 import type { Point, Shape } from '@/types/geometry';
-import { at, beads, circle, join, put, ribbon, scroll, windows, withMirrorImage, type Area, type Panel } from '../kit';
+import {
+  at,
+  beads,
+  circle,
+  join,
+  put,
+  ribbon,
+  scroll,
+  windows,
+  withMirrorImage,
+  type Area,
+  type Panel,
+} from '../kit';
 
 const HALF_HEAD = `M-1 -56 C12 -56 24 -54 32 -48 C40 -66 64 -56 60 -38 C59 -32 56 -28 53 -26 C60 -16 62 -6 60 2
   L66 12 L56 16 L58 30 L47 30 C40 52 20 62 -1 62 Z`;

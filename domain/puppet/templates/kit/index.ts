@@ -1,5 +1,28 @@
-export { at, circle, inset, join, lobed, put, ribbon, shape, withMirrorImage, without, type Area } from './areas';
-export { beads, border, lattice, motif, repeatAlong, rosette, scroll, slits, strands, windows } from './cuts';
+export {
+  at,
+  circle,
+  inset,
+  join,
+  lobed,
+  put,
+  ribbon,
+  shape,
+  withMirrorImage,
+  without,
+  type Area,
+} from './areas';
+export {
+  beads,
+  border,
+  lattice,
+  motif,
+  repeatAlong,
+  rosette,
+  scroll,
+  slits,
+  strands,
+  windows,
+} from './cuts';
 export { defineTemplate } from './defineTemplate';
 export { blossoms, leaves, peonies } from './flowers';
 export { fist, openHand, orchidHand } from './hands';

@@ -1,4 +1,23 @@
-import { at, band, circle, fromPanels, garment, join, jointWheel, lace, leaves, motif, orchidHand, peonies, put, ribbon, roundel, strands, type Panel, type PartDrawing } from '../kit';
+import {
+  at,
+  band,
+  circle,
+  fromPanels,
+  garment,
+  join,
+  jointWheel,
+  lace,
+  leaves,
+  motif,
+  orchidHand,
+  peonies,
+  put,
+  ribbon,
+  roundel,
+  strands,
+  type Panel,
+  type PartDrawing,
+} from '../kit';
 
 const SHOULDER = at(300, 322);
 const ELBOW = at(300, 466);

@@ -1,4 +1,27 @@
-import { at, band, blossoms, circle, fringe, fromPanels, garment, hips, join, lace, leaves, motif, peonies, put, roundel, slits, standingCollar, streamer, tassel, type Dye, type Panel, type PartDrawing } from '../kit';
+import {
+  at,
+  band,
+  blossoms,
+  circle,
+  fringe,
+  fromPanels,
+  garment,
+  hips,
+  join,
+  lace,
+  leaves,
+  motif,
+  peonies,
+  put,
+  roundel,
+  slits,
+  standingCollar,
+  streamer,
+  tassel,
+  type Dye,
+  type Panel,
+  type PartDrawing,
+} from '../kit';
 
 const COLLAR_ROD = at(309, 284);
 const NECK = at(300, 280);

@@ -1,4 +1,19 @@
-import { at, blossoms, circle, fromPanels, join, leaves, openFace, peonies, ribbon, slits, strands, tassel, type Panel, type PartDrawing } from '../kit';
+import {
+  at,
+  blossoms,
+  circle,
+  fromPanels,
+  join,
+  leaves,
+  openFace,
+  peonies,
+  ribbon,
+  slits,
+  strands,
+  tassel,
+  type Panel,
+  type PartDrawing,
+} from '../kit';
 
 const NECK_PIVOT = at(300, 280);
 

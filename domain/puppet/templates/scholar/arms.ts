@@ -1,5 +1,28 @@
 import type { Shape } from '@/types/geometry';
-import { at, band, beads, blossoms, border, circle, fist, fromPanels, garment, join, jointWheel, leaves, motif, openHand, put, ribbon, roundel, slits, tassel, type Area, type Panel, type PartDrawing } from '../kit';
+import {
+  at,
+  band,
+  beads,
+  blossoms,
+  border,
+  circle,
+  fist,
+  fromPanels,
+  garment,
+  join,
+  jointWheel,
+  leaves,
+  motif,
+  openHand,
+  put,
+  ribbon,
+  roundel,
+  slits,
+  tassel,
+  type Area,
+  type Panel,
+  type PartDrawing,
+} from '../kit';
 
 const SHOULDER = at(300, 330);
 const ELBOW = at(300, 478);

@@ -1,4 +1,24 @@
-import { at, band, blossoms, circle, fromPanels, garment, hips, join, lace, lattice, leaves, medallion, motif, peonies, put, ribbon, standingCollar, type Panel, type PartDrawing } from '../kit';
+import {
+  at,
+  band,
+  blossoms,
+  circle,
+  fromPanels,
+  garment,
+  hips,
+  join,
+  lace,
+  lattice,
+  leaves,
+  medallion,
+  motif,
+  peonies,
+  put,
+  ribbon,
+  standingCollar,
+  type Panel,
+  type PartDrawing,
+} from '../kit';
 
 const COLLAR_ROD = at(312, 284);
 const NECK = at(300, 280);

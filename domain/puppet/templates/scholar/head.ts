@@ -1,4 +1,22 @@
-import { at, band, border, circle, fromPanels, inset, join, lattice, lobed, openFace, ribbon, rosette, slits, strands, streamer, type Panel, type PartDrawing } from '../kit';
+import {
+  at,
+  band,
+  border,
+  circle,
+  fromPanels,
+  inset,
+  join,
+  lattice,
+  lobed,
+  openFace,
+  ribbon,
+  rosette,
+  slits,
+  strands,
+  streamer,
+  type Panel,
+  type PartDrawing,
+} from '../kit';
 
 const NECK_PIVOT = at(300, 280);
 

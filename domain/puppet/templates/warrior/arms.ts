@@ -1,4 +1,23 @@
-import { at, band, beads, fist, fringe, fromPanels, garment, inset, join, jointWheel, lace, motif, pompom, roundel, seam, tassel, type Panel, type PartDrawing } from '../kit';
+import {
+  at,
+  band,
+  beads,
+  fist,
+  fringe,
+  fromPanels,
+  garment,
+  inset,
+  join,
+  jointWheel,
+  lace,
+  motif,
+  pompom,
+  roundel,
+  seam,
+  tassel,
+  type Panel,
+  type PartDrawing,
+} from '../kit';
 
 const SHOULDER = at(300, 332);
 const ELBOW = at(300, 482);

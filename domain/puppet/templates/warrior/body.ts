@@ -1,4 +1,24 @@
-import { at, band, beads, circle, framed, fringe, fromPanels, join, jointWheel, lace, leaves, motif, peonies, scroll, seam, slits, standingCollar, tassel, type PartDrawing } from '../kit';
+import {
+  at,
+  band,
+  beads,
+  circle,
+  framed,
+  fringe,
+  fromPanels,
+  join,
+  jointWheel,
+  lace,
+  leaves,
+  motif,
+  peonies,
+  scroll,
+  seam,
+  slits,
+  standingCollar,
+  tassel,
+  type PartDrawing,
+} from '../kit';
 
 const COLLAR_ROD = at(314, 284);
 const NECK = at(300, 280);

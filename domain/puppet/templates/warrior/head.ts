@@ -1,4 +1,26 @@
-import { at, band, circle, framed, fringe, fromPanels, garment, join, lace, openFace, pompom, repeatAlong, ribbon, seam, shape, slits, strands, tassel, type Dye, type Panel, type PartDrawing } from '../kit';
+import {
+  at,
+  band,
+  circle,
+  framed,
+  fringe,
+  fromPanels,
+  garment,
+  join,
+  lace,
+  openFace,
+  pompom,
+  repeatAlong,
+  ribbon,
+  seam,
+  shape,
+  slits,
+  strands,
+  tassel,
+  type Dye,
+  type Panel,
+  type PartDrawing,
+} from '../kit';
 
 const NECK_PIVOT = at(300, 280);
 
