@@ -36,6 +36,8 @@ const plainNode = {
 
 module.exports = {
   testTimeout: 90_000,
+  // Many tests wait on sockets, so even a small machine gains from three.
+  maxWorkers: 3,
   projects: [
     {
       ...plainNode,

@@ -39,7 +39,7 @@ const RIM_SHADES: Edge[] = [
 const CUT_EDGE: Edge = { color: '#2B1408C0', widthUnits: 13 };
 
 /** How a dye looks once it has soaked into the hide. */
-export function dyedColor(dye: string): SkColor {
+function dyedColor(dye: string): SkColor {
   const hide = Skia.Color(BARE_HIDE);
   return Skia.Color(dye).map((channel, index) => mix(hide[index], channel, DYE_STRENGTH));
 }

@@ -1,7 +1,6 @@
 import { z } from 'zod';
 import { limitedText, TEXT_LIMITS } from '@/domain/text';
-import type { Refusal } from './errors';
-import type { PoseMessage, SentPose } from './pose';
+import type { PoseMessage } from './pose';
 import { tidyRoomCode } from './roomCode';
 import { idSchema, scriptSnapshotSchema, type ScriptSnapshot } from './snapshot';
 
@@ -39,7 +38,6 @@ interface Answers {
   'room:join': { scriptSnapshot: ScriptSnapshot };
 }
 export type Answer<Name extends RequestName> = Name extends keyof Answers ? Answers[Name] : object;
-export type Ack<Name extends RequestName> = Answer<Name> | Refusal;
 
 export interface RoomMember {
   memberId: string;
@@ -77,10 +75,6 @@ export interface RoomEnded {
   code: string;
   reason: EndReason;
 }
-
-export type ClientEvents = {
-  [Name in RequestName]: (body: RequestBody<Name>, acknowledge: (ack: Ack<Name>) => void) => void;
-} & { pose: (pose: SentPose) => void };
 
 export interface ServerEvents {
   'room:state': (state: RoomState) => void;

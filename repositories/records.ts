@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import type { RecordStorage } from '@/types/services';
 
-export const FORMAT_VERSION = 1;
+const FORMAT_VERSION = 1;
 
 /** Why a stored record cannot be opened. Such a record is reported and never written over. */
 export type RecordFault = 'damaged' | 'too-new';

@@ -40,7 +40,7 @@ export interface PuppetState {
   stepBackTo: (id: string, step: MakingStep) => void;
   /** Makes a coloured puppet complete. When it rejects, the puppet is as it was. */
   finish: (id: string, draw: (parts: PartArt[]) => Promise<PuppetPictures>) => Promise<void>;
-  /** Gives an unfinished puppet a new picture for the list. */
+  /** Gives an unfinished puppet a new picture for the list, if it needs one. */
   redrawThumbnail: (id: string, draw: (parts: PartArt[]) => Uint8Array) => Promise<void>;
   /** When it rejects, there is no copy. */
   duplicate: (id: string) => Promise<void>;
@@ -61,6 +61,7 @@ export async function openPuppetStore(services: Services, saves: SaveStore): Pro
     const find = (id: string): PuppetSummary | undefined =>
       get().puppets.find((puppet) => puppet.id === id);
     const saver = createPuppetSaver(services, saves, find);
+    const changedSincePictured = new Set<string>();
 
     function summaryOf(id: string): PuppetSummary {
       const summary = find(id);
@@ -119,6 +120,7 @@ export async function openPuppetStore(services: Services, saves: SaveStore): Pro
       },
 
       savePart(part) {
+        changedSincePictured.add(part.puppetId);
         if (find(part.puppetId)) saver.savePart(part);
       },
 
@@ -147,7 +149,9 @@ export async function openPuppetStore(services: Services, saves: SaveStore): Pro
 
       redrawThumbnail: (id, draw) =>
         saver.attempt(id, async () => {
-          if (summaryOf(id).stage === 'complete') return;
+          const { stage, thumbnailPath: earlier } = summaryOf(id);
+          const hasChanged = changedSincePictured.delete(id);
+          if (stage === 'complete' || (earlier && !hasChanged)) return;
           const parts = await saver.readParts(id);
           if (!parts.some(isDrawn)) return;
           const thumbnailPath = await writePictures(files, id, createId(), {

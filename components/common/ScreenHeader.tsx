@@ -1,9 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useAppNavigation } from '@/hooks/common/useAppNavigation';
 import { space } from '@/styles/theme';
 import { AppText } from './AppText';
-import { RoundButton } from './RoundButton';
+import { WayBack } from './WayBack';
 
 export interface ScreenHeaderProps {
   title: string;
@@ -13,15 +12,9 @@ export interface ScreenHeaderProps {
 }
 
 export function ScreenHeader({ title, actions, isOnNight }: ScreenHeaderProps): ReactElement {
-  const navigation = useAppNavigation();
   return (
     <View style={styles.header}>
-      <RoundButton
-        icon="chevron-left"
-        label="Back"
-        onPress={navigation.goBack}
-        isOnNight={isOnNight}
-      />
+      <WayBack isOnNight={isOnNight} />
       <AppText
         role="heading"
         variant="title"

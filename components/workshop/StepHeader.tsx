@@ -2,10 +2,9 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText, type Tone } from '@/components/common/AppText';
 import { PillButton } from '@/components/common/PillButton';
-import { RoundButton } from '@/components/common/RoundButton';
 import { Tappable } from '@/components/common/Tappable';
+import { WayBack } from '@/components/common/WayBack';
 import { comesBefore, MAKING_STEPS, STAGE_NAMES } from '@/domain/puppet/stages';
-import { useAppNavigation } from '@/hooks/common/useAppNavigation';
 import { colors, radii, space } from '@/styles/theme';
 import type { MakingStep } from '@/types/puppet';
 
@@ -38,7 +37,6 @@ export function StepHeader({
   isNextDisabled,
   isOnNight,
 }: StepHeaderProps): ReactElement {
-  const navigation = useAppNavigation();
   const light = isOnNight ? NIGHT : DAY;
 
   function renderStep(shown: MakingStep, index: number): ReactElement {
@@ -87,12 +85,7 @@ export function StepHeader({
 
   return (
     <View style={styles.header}>
-      <RoundButton
-        icon="chevron-left"
-        label="Back"
-        onPress={navigation.goBack}
-        isOnNight={isOnNight}
-      />
+      <WayBack isOnNight={isOnNight} />
       <View style={styles.steps}>{MAKING_STEPS.map(renderStep)}</View>
       <PillButton
         label={step === 'colouring' ? 'Finish' : 'Next'}

@@ -1,4 +1,4 @@
-export const MAX_UNDO_STEPS = 50;
+const MAX_UNDO_STEPS = 50;
 
 export interface History<State> {
   past: State[];

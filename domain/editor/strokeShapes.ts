@@ -3,6 +3,7 @@ import { getStroke } from 'perfect-freehand';
 import simplify from 'simplify-js';
 import { clamp } from '@/domain/numbers';
 import { distance } from '@/domain/points';
+import { lengthOf } from '@/domain/puppet/motifs/lines';
 import type { Stroke } from '@/types/editor';
 import type { Point, Ring, Shape } from '@/types/geometry';
 
@@ -17,12 +18,6 @@ export function isTap({ points, scale }: Stroke): boolean {
 
 export function endOf({ points }: Stroke): Point {
   return points[points.length - 1];
-}
-
-function lengthOf({ points }: Stroke): number {
-  return points
-    .slice(1)
-    .reduce((length, point, index) => length + distance(points[index], point), 0);
 }
 
 /** Few corners, whole numbers, and no rim that crosses itself. */
@@ -46,7 +41,7 @@ function outlineOf({ points, scale }: Stroke, width: number, taper: number): Sha
 
 /** A slit, pointed at both ends. One too short to taper is a round hole. */
 export function knifeShape(stroke: Stroke, width: number): Shape {
-  const length = lengthOf(stroke);
+  const length = lengthOf(stroke.points);
   const taper = length < 2 * width ? 0 : Math.min(length / 2, TAPER_IN_WIDTHS * width);
   return outlineOf(stroke, width, taper);
 }
