@@ -8,6 +8,7 @@ import { RoundButton } from '@/components/common/RoundButton';
 import { ScreenFrame } from '@/components/common/ScreenFrame';
 import { ScrollPage } from '@/components/common/ScrollPage';
 import { useCameraAccess } from '@/hooks/camera/useCameraAccess';
+import { useScreenAwake } from '@/hooks/common/useScreenAwake';
 import { colors, ORIENTATIONS, radii, space } from '@/styles/theme';
 import type { ScreenProps } from '@/types/navigation';
 
@@ -15,6 +16,7 @@ export function CameraTestScreen({ navigation }: ScreenProps<'CameraTest'>): Rea
   const { isReady, trouble, onFailure } = useCameraAccess(true);
   const { width, height } = useWindowDimensions();
   const otherWay = width > height ? ORIENTATIONS.upright : ORIENTATIONS.sideways;
+  useScreenAwake();
 
   if (trouble) {
     return (

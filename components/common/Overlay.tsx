@@ -1,10 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
-import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, radii, space } from '@/styles/theme';
 import { AppText } from './AppText';
 import { RoundButton } from './RoundButton';
+import { TopLayer } from './TopLayer';
 
 export interface OverlayProps {
   /** A dialog stands in the middle; a sheet rests on the bottom edge. */
@@ -23,14 +24,7 @@ export function Overlay({ kind, title, onClose, children, footer }: OverlayProps
   const isSheet = kind === 'sheet';
 
   return (
-    // No animation: iOS drops a modal that is presented while another is still leaving.
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      supportedOrientations={['portrait', 'landscape']}
-      onRequestClose={() => onClose?.()}
-    >
+    <TopLayer onEscape={() => onClose?.()}>
       <Pressable accessible={false} focusable={false} onPress={onClose} style={styles.scrim} />
       <KeyboardAvoidingView
         behavior="padding"
@@ -53,7 +47,7 @@ export function Overlay({ kind, title, onClose, children, footer }: OverlayProps
           {footer && <View style={styles.footer}>{footer}</View>}
         </View>
       </KeyboardAvoidingView>
-    </Modal>
+    </TopLayer>
   );
 }
 

@@ -1,10 +1,10 @@
-import { useKeepAwake } from 'expo-keep-awake';
 import { StatusBar } from 'expo-status-bar';
 import { useRef, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { Caption } from '@/components/common/Caption';
 import { Measured } from '@/components/common/Measured';
+import { useScreenAwake } from '@/hooks/common/useScreenAwake';
 import { usePerformer, type Performer } from '@/hooks/stage/usePerformer';
 import { useTakeRecorder } from '@/hooks/stage/useTakeRecorder';
 import { colors, space } from '@/styles/theme';
@@ -55,7 +55,7 @@ export function Theatre({
   const take = useTakeRecorder(pictureRef, show.title, isOver);
   const isBranching = scene.branches.length > 0;
   const caption = take.news ?? news ?? (isOver ? null : hintFor(show, performer));
-  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
+  useScreenAwake();
 
   const renderCloth = (size: Size): ReactElement => (
     <>

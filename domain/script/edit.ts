@@ -10,8 +10,8 @@ export function isBlank({ title, premise, roles, scenes }: Script): boolean {
 
 /** Adds the role, or replaces the one that has its id. */
 export function putRole(script: Script, role: Role): Script {
-  const index = script.roles.findIndex(({ id }) => id === role.id);
-  return { ...script, roles: index < 0 ? [...script.roles, role] : script.roles.with(index, role) };
+  const roles = script.roles.map((old) => (old.id === role.id ? role : old));
+  return { ...script, roles: roles.includes(role) ? roles : [...roles, role] };
 }
 
 export function removeRole(script: Script, roleId: string): Script {

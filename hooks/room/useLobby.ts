@@ -1,9 +1,9 @@
 import { useIsFocused, usePreventRemove } from '@react-navigation/native';
-import { useKeepAwake } from 'expo-keep-awake';
 import { useEffect, useState } from 'react';
 import { useStores } from '@/context/AppContext';
 import { useAppNavigation } from '@/hooks/common/useAppNavigation';
 import { useIsAppInFront } from '@/hooks/common/useIsInFront';
+import { useScreenAwake } from '@/hooks/common/useScreenAwake';
 import { useRoom, type RoomView } from './useRoom';
 
 interface Lobby extends RoomView {
@@ -24,7 +24,7 @@ export function useLobby(): Lobby {
   // Someone who comes in late gets to choose a role first.
   const [isLate] = useState(isPerforming && !me?.roleId);
 
-  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
+  useScreenAwake();
   useEffect(() => leave, [leave]);
   useEffect(() => visit.setForeground(isAppInFront), [visit, isAppInFront]);
   usePreventRemove(useIsFocused() && !ending && leaving !== 'yes', () => setLeaving('asking'));

@@ -51,6 +51,7 @@ export function usePerformer(
     switchControl() {
       setPrefersHand(control === 'drag');
       setIsTroubleRead(false);
+      if (prefersHand && camera.trouble) camera.askAgain();
     },
     dismissTrouble: () => setIsTroubleRead(true),
     setGesturesShown(areShown) {

@@ -65,7 +65,6 @@ export function useCanvasTouches(
 
     return Gesture.Pan()
       .withTestId('workbench')
-      .minDistance(0)
       .onTouchesDown(({ allTouches }) => touches.set(land(touches.get(), allTouches)))
       .onTouchesMove(({ changedTouches }) =>
         touches.set(move(touches.get(), changedTouches, framing)),

@@ -7,13 +7,13 @@ import {
   useCameraFormat,
 } from 'react-native-vision-camera';
 import { useRunOnJS } from 'react-native-worklets-core';
-import { useResizePlugin } from 'vision-camera-resize-plugin';
 import { TRACKED_FRAME } from '@/domain/hand/tracker/frameSize';
-import type { HandCameraViewProps, HandModels, HandSighting } from '@/types/hand';
+import type { HandCameraViewProps, HandSighting } from '@/types/hand';
 import { createFrameReader } from './frameReader';
-import { loadHandModels, type BoxedModel } from './handModels';
+import { loadTrackingTools, type TrackingTools } from './trackingTools';
 
 const FORMAT_WISHES = [{ videoResolution: TRACKED_FRAME }, { fps: 30 }];
+const SETTLING_MS = 600;
 
 export function PhoneCameraView({
   isActive,
@@ -27,31 +27,35 @@ export function PhoneCameraView({
   const format = useCameraFormat(device, FORMAT_WISHES);
   const screen = useWindowDimensions();
   const isLandscape = screen.width > screen.height;
-  const { resize } = useResizePlugin();
   const report = useRunOnJS((sighting: HandSighting) => onSighting(sighting), [onSighting]);
-  const [models, setModels] = useState<HandModels<BoxedModel> | null>(null);
+  const [tools, setTools] = useState<TrackingTools | null>(null);
 
   useEffect(() => {
-    loadHandModels().then(setModels, () => onFailure('no-model'));
+    loadTrackingTools().then(setTools, () => onFailure('no-model'));
   }, [onFailure]);
 
   useEffect(() => {
-    if (models && !device) onFailure('no-camera');
-  }, [models, device, onFailure]);
+    if (tools && !device) onFailure('no-camera');
+  }, [tools, device, onFailure]);
+
+  // Android labels frames for the screen as it was when the camera started, so it starts afresh
+  // after a turn. It waits for the screen to settle, as a camera that goes while starting crashes.
+  const [settledAsLandscape, setSettledAsLandscape] = useState<boolean | null>(null);
+  useEffect(() => {
+    const settling = setTimeout(() => setSettledAsLandscape(isLandscape), SETTLING_MS);
+    return () => clearTimeout(settling);
+  }, [isLandscape]);
 
   const frameProcessor = useMemo(() => {
     const mounting = { platform: Platform.OS === 'ios' ? 'ios' : 'android', isLandscape } as const;
     return (
-      models &&
-      createFrameProcessor(createFrameReader({ models, resize, mounting, handedness, report }))
+      tools && createFrameProcessor(createFrameReader({ ...tools, mounting, handedness, report }))
     );
-  }, [models, resize, isLandscape, handedness, report]);
+  }, [tools, isLandscape, handedness, report]);
 
-  if (!device || !frameProcessor) return null;
+  if (!device || !frameProcessor || settledAsLandscape !== isLandscape) return null;
   return (
     <Camera
-      // Android labels frames for the screen as it was at the start, so a turn starts afresh.
-      key={String(isLandscape)}
       device={device}
       format={format}
       isActive={isActive}
@@ -62,7 +66,7 @@ export function PhoneCameraView({
       outputOrientation="preview"
       preview={isPictureShown}
       resizeMode="contain"
-      onError={() => onFailure('no-camera')}
+      onError={({ code }) => code.endsWith('recoverable-error') || onFailure('no-camera')}
       style={style}
     />
   );

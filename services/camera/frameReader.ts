@@ -3,10 +3,10 @@ import type { ResizePlugin } from 'vision-camera-resize-plugin';
 import { trackedSize } from '@/domain/hand/tracker/frameSize';
 import { runSteps } from '@/domain/hand/tracker/modelSteps';
 import { NO_TRACK, sightingOf, trackHand, type Track } from '@/domain/hand/tracker/trackHand';
-import type { HandModels, HandSighting, RgbImage } from '@/types/hand';
+import type { HandSighting, RgbImage } from '@/types/hand';
 import type { Handedness } from '@/types/settings';
-import type { BoxedModel } from './handModels';
 import { mirrorViewOf, type Mounting } from './mirrorView';
+import type { TrackingTools } from './trackingTools';
 
 const TIMESTAMP_UNITS_A_MS = { ios: 1, android: 1_000_000 };
 
@@ -15,9 +15,7 @@ declare global {
   var lastHandFrame: { track: Track; timeMs: number; workMs: number } | undefined;
 }
 
-interface FrameReaderParts {
-  models: HandModels<BoxedModel>;
-  resize: ResizePlugin['resize'];
+interface FrameReaderParts extends TrackingTools {
   mounting: Mounting;
   handedness: Handedness;
   report: (sighting: HandSighting) => void;

@@ -78,6 +78,15 @@ describe('the camera', () => {
     expect(camera.isRunning()).toBe(true);
   });
 
+  test('is tried again after a failure, at a tap', async () => {
+    const { camera } = await startSoloShow('granted');
+    camera.fail('no-camera');
+
+    await tap('Move by hand');
+
+    expect(camera.isRunning()).toBe(true);
+  });
+
   test.each([
     ['no-camera', 'The camera did not start'],
     ['no-model', 'Hand tracking did not start'],

@@ -10,7 +10,7 @@ jest.mock('react-native-vision-camera', () => ({
   useCameraFormat: () => ({}),
 }));
 jest.mock('react-native-worklets-core', () => ({ useRunOnJS: (callback) => callback }));
-jest.mock('vision-camera-resize-plugin', () => ({ useResizePlugin: () => ({}) }));
+jest.mock('vision-camera-resize-plugin', () => ({ createResizePlugin: () => ({}) }));
 jest.mock('react-native-nitro-modules', () => ({ NitroModules: { box: (model) => model } }));
 jest.mock('react-native-fast-tflite', () => ({ loadTensorflowModel: jest.fn(async () => ({})) }));
 jest.mock('expo-asset', () => ({
