@@ -89,6 +89,8 @@ function connectAs(
       if (socket.connected) return;
       reject(roomErrorFrom({ error: error?.message }));
       socket.disconnect();
+      // Socket.IO leaves a WebSocket that is still opening as it is.
+      socket.io.engine.transport.close();
     };
     socket.once('connect_error', giveUp);
     signal?.addEventListener('abort', () => giveUp());
