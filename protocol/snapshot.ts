@@ -33,6 +33,13 @@ function hasDistinctIds(items: { id: string }[]): boolean {
   return new Set(items.map(({ id }) => id)).size === items.length;
 }
 
+function everyBranchLeadsToAScene(scenes: z.infer<typeof snapshotSceneSchema>[]): boolean {
+  const ids = new Set(scenes.map(({ id }) => id));
+  return scenes.every(({ branches }) =>
+    branches.every(({ targetSceneId }) => ids.has(targetSceneId)),
+  );
+}
+
 /** A Script with its roles and scenes. What a show does not need may be left out. */
 export const scriptSnapshotSchema = z.object({
   id: idSchema.optional(),
@@ -41,7 +48,12 @@ export const scriptSnapshotSchema = z.object({
   createdAt: z.iso.datetime({ offset: true, local: true }).optional(),
   updatedAt: z.iso.datetime({ offset: true, local: true }).optional(),
   roles: z.array(snapshotRoleSchema).min(1).max(MAX_ROLES).refine(hasDistinctIds),
-  scenes: z.array(snapshotSceneSchema).min(1).max(MAX_SCENES).refine(hasDistinctIds),
+  scenes: z
+    .array(snapshotSceneSchema)
+    .min(1)
+    .max(MAX_SCENES)
+    .refine(hasDistinctIds)
+    .refine(everyBranchLeadsToAScene),
 });
 
 export type ScriptSnapshot = z.infer<typeof scriptSnapshotSchema>;

@@ -39,6 +39,7 @@ export function createServer({
     trustProxy: trustedProxies,
     requestTimeout: REQUEST_TIMEOUT_MS,
     forceCloseConnections: true,
+    frameworkErrors: (error, _request, reply) => replyWithRefusal(reply, error),
   });
   const addressOf = createAddressReader(trustedProxies);
   const tokens = createTokens(pool, now);
