@@ -1,18 +1,28 @@
-import { boxAbout, boxesOverlap, itemsNear } from '@/domain/boxes';
+import { boxAbout, boxesOverlap, growBox, itemsNear } from '@/domain/boxes';
+import { boxAround } from '@/domain/points';
 import { hasHideAt, hideNear, hideOf, recut, type Hide } from '@/domain/puppet/hide';
 import type { Cut } from '@/domain/puppet/openings';
 import {
   distanceToPatch,
   nearestPatch,
   patchHolds,
+  rimEnters,
   rimsMeet,
   toPatch,
   type Patch,
 } from '@/domain/puppet/patch';
 import { encodePath } from '@/domain/puppet/path';
 import { FIGURE_SIZE, RIVET_RADIUS } from '@/domain/puppet/skeleton';
-import type { Point, Shape } from '@/types/geometry';
+import type { Point, Ring, Shape } from '@/types/geometry';
 import { Refusal, refuseIfFull, type Workpiece } from './workpiece';
+
+/** The hide left between a pattern and each earlier cut, so that nothing comes loose. */
+export const BRIDGE = 15;
+
+export function isClearOf(holes: Patch[], ring: Ring): boolean {
+  const room = growBox(boxAround(ring), BRIDGE);
+  return !itemsNear(holes, room).some((hole) => rimEnters(hole, room) || patchHolds(hole, ring[0]));
+}
 
 function strikesRivet(cut: Patch, joints: Point[]): boolean {
   return joints.some(

@@ -47,3 +47,8 @@ export function isDyedTraditionally({ part, pattern }: Workpiece): boolean {
     pattern?.zones.length === part.fills.length && areAlike(part.fills, traditionalFills(pattern))
   );
 }
+
+/** Gives the traditional colours to whatever the maker has not dyed. */
+export function dyeBeneath(piece: Workpiece): Workpiece {
+  return withFills(piece, layOn(dyeTraditionally(piece), piece.part.fills).part.fills);
+}

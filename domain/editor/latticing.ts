@@ -4,20 +4,11 @@ import { boxAround } from '@/domain/points';
 import { hideOf } from '@/domain/puppet/hide';
 import { fillWithLattice } from '@/domain/puppet/motifs';
 import { dot, toWholeNumbers } from '@/domain/puppet/motifs/blades';
-import { patchHolds, rimEnters, type Patch } from '@/domain/puppet/patch';
 import { RIVET_RADIUS } from '@/domain/puppet/skeleton';
-import type { Ring, Shape } from '@/types/geometry';
+import type { Shape } from '@/types/geometry';
 import type { MotifId } from '@/types/template';
-import { cutAll } from './carving';
+import { BRIDGE, cutAll, isClearOf } from './carving';
 import { Refusal, type Workpiece } from './workpiece';
-
-/** The hide left between a lattice and each earlier cut, so that nothing comes loose. */
-const BRIDGE = 15;
-
-function isClearOf(holes: Patch[], ring: Ring): boolean {
-  const room = growBox(boxAround(ring), BRIDGE);
-  return !itemsNear(holes, room).some((hole) => rimEnters(hole, room) || patchHolds(hole, ring[0]));
-}
 
 /** Fills an area with a repeating motif, keeping clear of its rim, the joints and earlier cuts. */
 export function cutLattice(piece: Workpiece, area: Shape, motif: MotifId, size: number): Workpiece {

@@ -1,53 +1,53 @@
 import { encodePath } from '@/domain/puppet/path';
+import { isDrawn } from '@/domain/puppet/stages';
 import type { MakingStep, PartArt, PartKind } from '@/types/puppet';
-import { hasWorkAt } from './copying';
-import { dyeTraditionally, isDyedTraditionally } from './dyeing';
+import { dyeBeneath, dyeTraditionally, isDyedTraditionally } from './dyeing';
 import { followGuideOutline, guideOutlineOf } from './outlining';
-import { traceAll, untracedGuides } from './tracing';
+import { traceAll, traceAround, untracedGuides } from './tracing';
 import type { Work, Workpiece } from './workpiece';
 
-interface StepShortcut {
-  forThisPart: string;
-  forTheOthers: string;
+interface Offer {
+  label: string;
   work: Work;
+}
+
+interface StepShortcuts {
+  thisPart: Offer;
+  /** It is done out of sight, so it keeps whatever the maker has done on a part. */
+  theRest: Offer;
   isDone: (piece: Workpiece) => boolean;
 }
 
-const SHORTCUTS: Record<MakingStep, StepShortcut> = {
+const SHORTCUTS: Record<MakingStep, StepShortcuts> = {
   pattern: {
-    forThisPart: 'Use the guide',
-    forTheOthers: 'Use it for the rest',
-    work: followGuideOutline,
+    thisPart: { label: 'Use the guide', work: followGuideOutline },
+    theRest: { label: 'Use it for the rest', work: followGuideOutline },
     isDone: (piece) => piece.part.outlinePath === encodePath(guideOutlineOf(piece)),
   },
   carving: {
-    forThisPart: 'Carve this part for me',
-    forTheOthers: 'Carve the rest too',
-    work: traceAll,
+    thisPart: { label: 'Carve this part for me', work: traceAll },
+    theRest: { label: 'Carve the rest too', work: traceAround },
     isDone: (piece) => untracedGuides(piece).length === 0,
   },
   colouring: {
-    forThisPart: 'Traditional colours',
-    forTheOthers: 'Colour the rest too',
-    work: dyeTraditionally,
+    thisPart: { label: 'Traditional colours', work: dyeTraditionally },
+    theRest: { label: 'Colour the rest too', work: dyeBeneath },
     isDone: isDyedTraditionally,
   },
 };
 
-export interface Shortcut {
-  label: string;
-  work: Work;
+export interface Shortcut extends Offer {
   /** The parts that it would do. None when there is nothing left for it. */
   kinds: PartKind[];
 }
 
-/** Offers to do a step by the pattern: first for this part, then for all that are still untouched. */
+/** Offers to do a step by the pattern: first for this part, then for the others. */
 export function shortcutFor(step: MakingStep, piece: Workpiece, parts: PartArt[]): Shortcut | null {
   if (!piece.pattern && step !== 'pattern') return null;
-  const { forThisPart, forTheOthers, work, isDone } = SHORTCUTS[step];
-  if (!isDone(piece)) return { label: forThisPart, work, kinds: [piece.part.kind] };
-  const kinds = parts
-    .filter((part) => part !== piece.part && !hasWorkAt(step, part))
-    .map(({ kind }) => kind);
-  return { label: kinds.length > 0 ? forTheOthers : forThisPart, work, kinds };
+  const { thisPart, theRest, isDone } = SHORTCUTS[step];
+  if (!isDone(piece)) return { ...thisPart, kinds: [piece.part.kind] };
+  const others = parts.filter((part) =>
+    step === 'pattern' ? !isDrawn(part) : part !== piece.part,
+  );
+  return { ...(others.length > 0 ? theRest : thisPart), kinds: others.map(({ kind }) => kind) };
 }

@@ -8,6 +8,7 @@ import type { Stroke } from '@/types/editor';
 import type { Point, Ring, Shape } from '@/types/geometry';
 
 const TAP_SLOP_PT = 8;
+const CLOSING_GAP_PT = 5;
 const TAPER_IN_WIDTHS = 3;
 const LEAST_TOLERANCE = 0.8;
 const TOLERANCE_PT = 0.15;
@@ -39,9 +40,13 @@ function outlineOf({ points, scale }: Stroke, width: number, taper: number): Sha
   return tidy(outline, clamp(TOLERANCE_PT / scale, LEAST_TOLERANCE, width / 10));
 }
 
-/** A slit, pointed at both ends. One too short to taper is a round hole. */
+/** A slit, pointed at both ends. One too short to taper is a dot, and a loop is closed. */
 export function knifeShape(stroke: Stroke, width: number): Shape {
-  const length = lengthOf(stroke.points);
+  const { points, scale } = stroke;
+  if (!isTap(stroke) && distance(points[0], endOf(stroke)) * scale <= CLOSING_GAP_PT) {
+    return outlineOf({ points: [...points, points[0]], scale }, width, 0);
+  }
+  const length = lengthOf(points);
   const taper = length < 2 * width ? 0 : Math.min(length / 2, TAPER_IN_WIDTHS * width);
   return outlineOf(stroke, width, taper);
 }

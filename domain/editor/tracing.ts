@@ -5,7 +5,7 @@ import { encodePath } from '@/domain/puppet/path';
 import { remember } from '@/domain/remember';
 import type { Point } from '@/types/geometry';
 import type { PartPattern } from '@/types/template';
-import { cutAll } from './carving';
+import { cutAll, isClearOf } from './carving';
 import { Refusal, type Workpiece } from './workpiece';
 
 export interface Guide extends Cut {
@@ -63,4 +63,16 @@ export function trace(piece: Workpiece, points: Point[], reach: number): Workpie
 
 export function traceAll(piece: Workpiece): Workpiece {
   return cutGuides(piece, untracedGuides(piece));
+}
+
+/** Cuts every guide that keeps clear of the maker's own cuts. */
+export function traceAround(piece: Workpiece): Workpiece {
+  const guidePaths = new Set(guidesOf(piece).map(({ path }) => path));
+  const ownCuts = hideOf(piece.part).openings.flatMap(({ cuts }) =>
+    cuts.filter(({ path }) => !guidePaths.has(path)),
+  );
+  return cutGuides(
+    piece,
+    untracedGuides(piece).filter(({ shape }) => shape.every((ring) => isClearOf(ownCuts, ring))),
+  );
 }

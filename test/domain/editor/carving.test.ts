@@ -24,6 +24,12 @@ describe('the knife', () => {
     expect(bench.hasHideAt(5000, 4500)).toBe(false);
   });
 
+  test('closes a loop that ends where it began', () => {
+    bench.stroke(KNIFE, [5000, 4200], [5300, 4200], [5000, 4800], [4700, 4200], [4980, 4200]);
+
+    expect(bench.hasHideAt(5000, 4400)).toBe(false);
+  });
+
   test('drops a corner that it has cut off, with the holes in it', () => {
     bench.stroke(DOT, [4150, 6350]);
     bench.stroke(KNIFE, [3800, 5600], [4900, 6700]);

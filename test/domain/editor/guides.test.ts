@@ -1,6 +1,7 @@
 import { shortcutFor } from '@/domain/editor/shortcuts';
 import { guidesOf, traceAll, untracedGuides } from '@/domain/editor/tracing';
 import { DYES } from '@/domain/puppet/dyes';
+import { hideOf } from '@/domain/puppet/hide';
 import { shapeHolds } from '@/domain/puppet/patch';
 import { decodePath } from '@/domain/puppet/path';
 import { TEMPLATES, traditionalFigure } from '@/domain/puppet/templates';
@@ -46,16 +47,31 @@ test.each(TEMPLATES)('the $name’s carved forearm can be copied to the other ar
   expect(bench.holeCount()).toBeGreaterThan(10);
 });
 
-test('colouring the rest spares a part that the maker has dyed', () => {
-  const bench = openScholar('colouring');
-  bench.stroke({ tool: 'brush', dye: DYES.black }, [5000, 7000]);
-  const ownWork = bench.part();
+function finishAround(step: MakingStep, kit: object) {
+  const bench = openScholar(step);
+  bench.stroke(kit, [4400, 8300], [5700, 8300]);
+  const own = bench.part();
   bench.choosePart('head');
+  takeShortcut(step, bench);
+  takeShortcut(step, bench);
+  bench.choosePart('legs');
+  return { own, finished: bench.part() };
+}
 
-  takeShortcut('colouring', bench);
-  takeShortcut('colouring', bench);
+test('colouring the rest goes beneath the maker’s own dye', () => {
+  const { own, finished } = finishAround('colouring', { tool: 'brush' });
 
-  expect(bench.allParts()).toContain(ownWork);
+  expect(finished.fills).toEqual([...traditionalFigure(TEMPLATES[0]).at(-1).fills, ...own.fills]);
+});
+
+test('carving the rest goes round the maker’s own cut', () => {
+  const { own, finished } = finishAround('carving', { tool: 'knife' });
+
+  const opening = hideOf(finished).openings.find(({ cuts }) =>
+    cuts.some(({ path }) => path === own.cutPaths[0]),
+  );
+  expect(opening.cuts).toHaveLength(1);
+  expect(finished.cutPaths.length).toBeGreaterThan(100);
 });
 
 test('Fill dyes a tapped zone, and not the zones that lie over it', () => {
