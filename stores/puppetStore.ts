@@ -40,8 +40,8 @@ export interface PuppetState {
   stepBackTo: (id: string, step: MakingStep) => void;
   /** Makes a coloured puppet complete. When it rejects, the puppet is as it was. */
   finish: (id: string, draw: (parts: PartArt[]) => Promise<PuppetPictures>) => Promise<void>;
-  /** Gives an unfinished puppet a new picture for the list, if it needs one. */
-  redrawThumbnail: (id: string, draw: (parts: PartArt[]) => Uint8Array) => Promise<void>;
+  /** Brings an unfinished puppet's picture up to date. One with nothing drawn is dropped. */
+  putAway: (id: string, draw: (parts: PartArt[]) => Uint8Array) => Promise<void>;
   /** When it rejects, there is no copy. */
   duplicate: (id: string) => Promise<void>;
   remove: (id: string) => void;
@@ -147,13 +147,13 @@ export async function openPuppetStore(services: Services, saves: SaveStore): Pro
           await saveThenShow(id, { stage: 'complete', thumbnailPath });
         }),
 
-      redrawThumbnail: (id, draw) =>
+      putAway: (id, draw) =>
         saver.attempt(id, async () => {
           const { stage, thumbnailPath: earlier } = summaryOf(id);
           const hasChanged = changedSincePictured.delete(id);
           if (stage === 'complete' || (earlier && !hasChanged)) return;
           const parts = await saver.readParts(id);
-          if (!parts.some(isDrawn)) return;
+          if (!parts.some(isDrawn)) return get().remove(id);
           const thumbnailPath = await writePictures(files, id, createId(), {
             thumbnail: draw(parts),
           });

@@ -10,6 +10,9 @@ export interface SettingsState {
   settings: Settings;
   /** While the stored settings cannot be read, changes last only until the app closes. */
   fault: RecordFault | null;
+  /** The performer has chosen drag over the camera. It lasts until the app closes. */
+  prefersDrag: boolean;
+  setPrefersDrag: (prefersDrag: boolean) => void;
   change: (changes: Partial<Settings>) => void;
   /** Saves the settings in use over the unreadable ones, when the user asks for it. */
   replaceUnreadable: () => void;
@@ -26,6 +29,9 @@ export async function openSettingsStore(
   return createStore<SettingsState>((set, get) => ({
     settings: stored.status === 'read' ? stored.value : DEFAULT_SETTINGS,
     fault: stored.status === 'read' || stored.status === 'missing' ? null : stored.status,
+
+    prefersDrag: false,
+    setPrefersDrag: (prefersDrag) => set({ prefersDrag }),
 
     change(changes) {
       const settings = { ...get().settings, ...changes };

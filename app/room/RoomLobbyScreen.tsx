@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Notice } from '@/components/common/Notice';
+import { AppText } from '@/components/common/AppText';
 import { ScreenFrame } from '@/components/common/ScreenFrame';
 import { ScrollPage } from '@/components/common/ScrollPage';
 import { ArtProgress } from '@/components/room/ArtProgress';
@@ -18,13 +18,13 @@ export function RoomLobbyScreen(): ReactElement {
       <ScreenFrame title={titleOf(lobby.visit.script)} footer={<LobbyAction view={lobby} />}>
         <ScrollPage>
           <RoomCode code={lobby.room.code} attempt={lobby.attempt} />
+          <AppText variant="caption" tone="quiet" isCentred>
+            There is no voice here, so start a call. Nicknames, the script, its art and each
+            puppet’s moves are shared until the room ends.
+          </AppText>
           <ArtProgress art={lobby.art} onRetry={lobby.visit.retryArt} />
           <RoleList view={lobby} />
           <MemberList view={lobby} />
-          <Notice
-            icon="phone-outline"
-            message="There is no voice here, so start a call. Nicknames, the script, its art and your puppet’s moves are shared until the room ends."
-          />
         </ScrollPage>
       </ScreenFrame>
       <RoomNews

@@ -5,10 +5,11 @@ import { OverLimitDialog } from '@/components/common/OverLimitDialog';
 import { ScreenFrame } from '@/components/common/ScreenFrame';
 import { ScrollPage } from '@/components/common/ScrollPage';
 import { Section } from '@/components/common/Section';
+import { StoredPicture } from '@/components/common/StoredPicture';
 import { BranchSection } from '@/components/scripts/BranchSection';
 import { SceneBackdrops } from '@/components/scripts/SceneBackdrops';
 import { STYLES } from '@/domain/script/backdrops';
-import { nameOfScene } from '@/domain/script/display';
+import { nameOfScene, selectedBackdropPath } from '@/domain/script/display';
 import { TEXT_LIMITS } from '@/domain/text';
 import { useSceneEditor } from '@/hooks/scripts/useSceneEditor';
 import type { ScreenProps } from '@/types/navigation';
@@ -17,11 +18,15 @@ import { SCENE_STYLES } from '@/types/script';
 const STYLE_OPTIONS = SCENE_STYLES.map((value) => ({ value, label: STYLES[value].name }));
 
 export function SceneScreen({ route }: ScreenProps<'Scene'>): ReactElement {
-  const { scene, otherScenes, control, leaveQuestion, change } = useSceneEditor(route.params);
+  const { scene, otherScenes, following, control, leaveQuestion, change } = useSceneEditor(
+    route.params,
+  );
+  const backdropPath = selectedBackdropPath(scene);
 
   return (
     <ScreenFrame title={nameOfScene(scene)}>
       <ScrollPage>
+        {backdropPath && <StoredPicture path={backdropPath} icon="image-filter-hdr" isStage />}
         <FormField
           control={control}
           name="narration"
@@ -53,6 +58,7 @@ export function SceneScreen({ route }: ScreenProps<'Scene'>): ReactElement {
         <BranchSection
           branches={scene.branches}
           targets={otherScenes}
+          following={following}
           onChange={(branches) => change({ branches })}
         />
       </ScrollPage>

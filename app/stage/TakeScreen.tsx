@@ -9,11 +9,10 @@ import { ScreenFrame } from '@/components/common/ScreenFrame';
 import { ScrollPage } from '@/components/common/ScrollPage';
 import { StoredPicture } from '@/components/common/StoredPicture';
 import { FrameGrid } from '@/components/stage/FrameGrid';
-import { STAGE_ASPECT } from '@/domain/stage/layout';
 import { whenRecorded } from '@/domain/stage/takes';
 import { countOf } from '@/domain/text';
 import { useTake } from '@/hooks/stage/useTake';
-import { radii, space } from '@/styles/theme';
+import { space } from '@/styles/theme';
 import type { ScreenProps } from '@/types/navigation';
 
 export function TakeScreen({ route }: ScreenProps<'Take'>): ReactElement {
@@ -34,9 +33,7 @@ export function TakeScreen({ route }: ScreenProps<'Take'>): ReactElement {
       }
     >
       <View style={styles.viewer}>
-        <View style={styles.picture}>
-          <StoredPicture path={take.framePaths[frame]} icon="filmstrip" />
-        </View>
+        <StoredPicture path={take.framePaths[frame]} icon="filmstrip" isStage />
         <View style={styles.controls}>
           <View style={styles.words}>
             <AppText variant="strong">{`Frame ${frame + 1} of ${frameCount}`}</AppText>
@@ -76,7 +73,6 @@ export function TakeScreen({ route }: ScreenProps<'Take'>): ReactElement {
 
 const styles = StyleSheet.create({
   viewer: { gap: space.md, paddingHorizontal: space.lg, paddingVertical: space.sm },
-  picture: { aspectRatio: STAGE_ASPECT, overflow: 'hidden', borderRadius: radii.sm },
   controls: { flexDirection: 'row', alignItems: 'center', gap: space.md },
   words: { flex: 1 },
 });

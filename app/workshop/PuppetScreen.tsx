@@ -31,7 +31,7 @@ export function PuppetScreen({ route }: ScreenProps<'Puppet'>): ReactElement | n
       {askedStep && (
         <ConfirmDialog
           title={`Go back to ${STAGE_NAMES[askedStep]}?`}
-          message="All your later work is kept. The puppet needs Finish again before it can go on stage."
+          message={`All your later work is kept. The puppet needs Finish ${summary.stage === 'complete' ? 'again ' : ''}before it can go on stage.`}
           confirmLabel="Go back"
           onConfirm={() => screen.stepBack(askedStep)}
           onCancel={() => screen.askToStepBack(null)}

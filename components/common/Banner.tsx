@@ -7,18 +7,27 @@ import { PillButton } from './PillButton';
 
 // Under the header, so that Back stays within reach.
 const HEADER_CLEARANCE = 64;
+// A banner that may stay for long also keeps clear of the workbench's parts and buttons.
+const LASTING_CLEARANCE = 232;
 
 interface BannerProps {
   message: string;
   isBusy?: boolean;
+  isLasting?: boolean;
   action?: { label: string; onPress: () => void };
 }
 
 /** A dark message that floats near the top of the screen. */
-export function Banner({ message, isBusy, action }: BannerProps): ReactElement {
+export function Banner({ message, isBusy, isLasting, action }: BannerProps): ReactElement {
   const insets = useSafeAreaInsets();
   return (
-    <View aria-live="polite" style={[styles.banner, { top: insets.top + HEADER_CLEARANCE }]}>
+    <View
+      aria-live="polite"
+      style={[
+        styles.banner,
+        { top: insets.top + (isLasting ? LASTING_CLEARANCE : HEADER_CLEARANCE) },
+      ]}
+    >
       {isBusy && <ActivityIndicator color={colors.accent} />}
       <AppText role="alert" variant="label" tone="paper" style={styles.message}>
         {message}

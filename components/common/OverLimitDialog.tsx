@@ -6,7 +6,7 @@ export function OverLimitDialog(question: LeaveQuestion): ReactElement {
   return (
     <ConfirmDialog
       title="Some text is too long"
-      message="What fits is saved. If you leave now, the words past the limit are dropped."
+      message="What fits is saved. If you leave now, the words that took it past the limit are dropped."
       confirmLabel="Leave"
       {...question}
     />

@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Keyboard, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, radii, space } from '@/styles/theme';
@@ -13,23 +13,37 @@ export interface OverlayProps {
   title: string;
   /** Called by the scrim and Android's back button. Leave it out for work that cannot be stopped. */
   onClose?: () => void;
+  /** A stray tap on the scrim must not drop what has been typed. */
+  hasForm?: boolean;
   children: ReactNode;
   /** Stays in view while the content scrolls. */
   footer?: ReactNode;
 }
 
 /** A white card over a scrim. It is open for as long as it is rendered. */
-export function Overlay({ kind, title, onClose, children, footer }: OverlayProps): ReactElement {
+export function Overlay({
+  kind,
+  title,
+  onClose,
+  hasForm,
+  children,
+  footer,
+}: OverlayProps): ReactElement {
   const insets = useSafeAreaInsets();
   const isSheet = kind === 'sheet';
 
   return (
     <TopLayer onEscape={() => onClose?.()}>
-      <Pressable accessible={false} focusable={false} onPress={onClose} style={styles.scrim} />
       <KeyboardAvoidingView
         behavior="padding"
         style={[styles.room, isSheet && styles.roomForSheet, { paddingTop: insets.top + space.lg }]}
       >
+        <Pressable
+          accessible={false}
+          focusable={false}
+          onPress={hasForm ? Keyboard.dismiss : onClose}
+          style={styles.scrim}
+        />
         <View style={[styles.card, isSheet ? { paddingBottom: insets.bottom } : styles.dialog]}>
           <View style={styles.header}>
             <AppText role="heading" variant="title" style={styles.title}>
@@ -53,7 +67,7 @@ export function Overlay({ kind, title, onClose, children, footer }: OverlayProps
 
 const styles = StyleSheet.create({
   scrim: { ...StyleSheet.absoluteFill, backgroundColor: colors.scrim },
-  room: { flex: 1, alignItems: 'center', justifyContent: 'center', pointerEvents: 'box-none' },
+  room: { flex: 1, alignItems: 'center', justifyContent: 'center' },
   roomForSheet: { justifyContent: 'flex-end' },
   card: {
     flexShrink: 1,

@@ -9,6 +9,7 @@ export function SaveFailureBanner(): ReactElement | null {
   if (!hasFailed) return null;
   return (
     <Banner
+      isLasting
       message="Not saved yet. Your work is still here. Keep Lamphide open and free some space."
       action={{ label: 'Retry', onPress: saves.getState().flush }}
     />

@@ -1,7 +1,8 @@
 import { Image } from 'expo-image';
 import type { ReactElement } from 'react';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useServices } from '@/context/AppContext';
+import { STAGE_ASPECT } from '@/domain/stage/layout';
 import { colors, radii } from '@/styles/theme';
 import { Icon, type IconName } from './Icon';
 
@@ -10,15 +11,18 @@ interface StoredPictureProps {
   path: string | null;
   /** Shown while there is no picture. */
   icon: IconName;
-  /** The small square at the left of a row. Otherwise it fills its parent. */
+  /** The small square at the left of a row. */
   isTile?: boolean;
-  style?: StyleProp<ViewStyle>;
+  /** As wide as its parent, in the stage's shape. */
+  isStage?: boolean;
 }
 
-export function StoredPicture({ path, icon, isTile, style }: StoredPictureProps): ReactElement {
+/** By default it fills its parent. */
+export function StoredPicture({ path, icon, isTile, isStage }: StoredPictureProps): ReactElement {
   const { files } = useServices();
+  const wide = isStage ? styles.stage : styles.fill;
   return (
-    <View style={[styles.ground, isTile ? styles.tile : styles.fill, style]}>
+    <View style={[styles.ground, isTile ? styles.tile : wide]}>
       {path ? (
         // No disk cache: a copy there would outlive the file.
         <Image
@@ -43,5 +47,6 @@ const styles = StyleSheet.create({
     backgroundColor: colors.accentSoft,
   },
   fill: { flex: 1 },
+  stage: { width: '100%', aspectRatio: STAGE_ASPECT, borderRadius: radii.sm },
   tile: { width: 56, height: 56, borderRadius: radii.sm },
 });

@@ -26,6 +26,7 @@ export function LobbyAction({
   const present = room.members.filter(({ connected }) => connected);
   const loading = present.filter(({ ready }) => !ready).map(({ nickname }) => nickname);
   const areTooFew = present.length < MIN_MEMBERS;
+  const headcount = `${present.length} here, ${present.length - loading.length} ready.`;
 
   function start(): void {
     setIsWarning(false);
@@ -42,11 +43,11 @@ export function LobbyAction({
       />
     );
   }
-  if (!isHost) return <Reason text="Waiting for the host to start the show." />;
+  if (!isHost) return <Reason text={`${headcount} The host starts the show.`} />;
 
   return (
     <>
-      {areTooFew && <Reason text={ERROR_MESSAGES.too_few_members} />}
+      <Reason text={areTooFew ? ERROR_MESSAGES.too_few_members : headcount} />
       <PillButton
         label="Start the show"
         icon="play"

@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { Image } from 'expo-image';
-import { useState, type ReactElement } from 'react';
+import { Fragment, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { PillButton } from '@/components/common/PillButton';
 import { RowCard } from '@/components/common/RowCard';
@@ -33,35 +33,36 @@ export function RoleList({
         const isMine = role === myRole;
         const portraitUri = art.puppets.get(role.puppetId ?? '')?.portraitUri;
         return (
-          <RowCard
-            key={role.id}
-            name={role.name}
-            detail={player ? `Played by ${isMine ? 'you' : player.nickname}` : 'Free'}
-            leading={
-              <Image source={portraitUri} cachePolicy="none" alt="" style={styles.portrait} />
-            }
-            isSelected={isMine}
-            isDisabled={player && !isMine}
-            onPress={() => isMine || claim(role.id)}
-          />
+          <Fragment key={role.id}>
+            <RowCard
+              name={role.name}
+              detail={player ? `Played by ${isMine ? 'you' : player.nickname}` : 'Free'}
+              leading={
+                <Image source={portraitUri} cachePolicy="none" alt="" style={styles.portrait} />
+              }
+              isSelected={isMine}
+              isDisabled={player && !isMine}
+              onPress={() => isMine || claim(role.id)}
+            />
+            {isMine && (
+              <View style={styles.actions}>
+                <PillButton
+                  label="Use my puppet"
+                  kind="secondary"
+                  onPress={() => setIsChoosingPuppet(true)}
+                  style={styles.action}
+                />
+                <PillButton
+                  label="Just watch"
+                  kind="secondary"
+                  onPress={() => claim(null)}
+                  style={styles.action}
+                />
+              </View>
+            )}
+          </Fragment>
         );
       })}
-      {myRole && (
-        <View style={styles.actions}>
-          <PillButton
-            label="Use my puppet"
-            kind="secondary"
-            onPress={() => setIsChoosingPuppet(true)}
-            style={styles.action}
-          />
-          <PillButton
-            label="Just watch"
-            kind="secondary"
-            onPress={() => claim(null)}
-            style={styles.action}
-          />
-        </View>
-      )}
       {myRole && isChoosingPuppet && isLobbyOpen && (
         <OwnPuppetSheet
           chosenId={myRole.puppetId ?? ''}

@@ -13,12 +13,22 @@ interface BranchSectionProps {
   branches: Branch[];
   /** The scenes that a choice can lead to. */
   targets: Scene[];
+  /** Where the play goes with no choice, or null where it ends. */
+  following: Scene | null;
   onChange: (branches: Branch[]) => void;
 }
 
-export function BranchSection({ branches, targets, onChange }: BranchSectionProps): ReactElement {
+export function BranchSection({
+  branches,
+  targets,
+  following,
+  onChange,
+}: BranchSectionProps): ReactElement {
   // One past the last branch stands for a new one.
   const [editedIndex, setEditedIndex] = useState<number | null>(null);
+  const hintWithNoChoice = following
+    ? `With none, the play goes on to ${nameOfScene(following)}.`
+    : 'The play ends here. One choice is enough to lead it on to another scene.';
 
   function putAt(index: number, replacement: Branch[]): void {
     setEditedIndex(null);
@@ -26,7 +36,10 @@ export function BranchSection({ branches, targets, onChange }: BranchSectionProp
   }
 
   return (
-    <Section title="Choices" hint="Let the performer choose where the story goes next.">
+    <Section
+      title="Choices"
+      hint={branches.length > 0 ? 'The performer picks where the story goes.' : hintWithNoChoice}
+    >
       {branches.map(({ label, targetSceneId }, index) => {
         const target = targets.find(({ id }) => id === targetSceneId);
         return (

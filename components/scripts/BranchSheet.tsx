@@ -49,6 +49,7 @@ export function BranchSheet({
 
   return (
     <Overlay
+      hasForm
       kind="sheet"
       title={branch ? 'Edit choice' : 'New choice'}
       footer={buttons}

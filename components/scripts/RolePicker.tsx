@@ -18,6 +18,8 @@ const formSchema = z.object({
   puppetId: z.string().min(1, 'Choose a puppet.'),
 });
 
+const roleNameFor = ({ name }: PuppetSummary): string => clipText(name, TEXT_LIMITS.roleName);
+
 export interface RoleActions {
   onSave: (draft: RoleDraft) => void;
   onRemove: (roleId: string) => void;
@@ -47,9 +49,9 @@ export function RolePicker({
   const chosen = useController({ control, name: 'puppetId' });
 
   function handleChoose(puppet: PuppetSummary): void {
+    const hasOwnName = !['', ...puppets.map(roleNameFor)].includes(getValues('name'));
     chosen.field.onChange(puppet.id);
-    if (getValues('name') === '')
-      setValue('name', clipText(puppet.name, TEXT_LIMITS.roleName), { shouldValidate: true });
+    if (!hasOwnName) setValue('name', roleNameFor(puppet), { shouldValidate: true });
   }
 
   function closeAnd(action: () => void): void {
@@ -60,7 +62,7 @@ export function RolePicker({
   const handleSave = handleSubmit((values) => closeAnd(() => onSave({ id, ...values })));
 
   return (
-    <Overlay kind="sheet" title={id ? 'Edit role' : 'New role'} onClose={onClose}>
+    <Overlay hasForm kind="sheet" title={id ? 'Edit role' : 'New role'} onClose={onClose}>
       {puppets.length === 0 ? (
         <Notice message="You have no finished puppets. Carve and dye one, and it can take a role.">
           <PillButton label="Go to Workshop" onPress={() => closeAnd(onOpenWorkshop)} />

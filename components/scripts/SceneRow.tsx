@@ -27,7 +27,7 @@ export function SceneRow({ scene, isLastOfItsPath, onOpen, onMore }: SceneRowPro
     <View style={styles.row}>
       <RowCard
         name={note ? `${name} · ${note}` : name}
-        detail={openingOf(scene)}
+        detail={scene.genState === 'pending' ? 'Painting its backdrop…' : openingOf(scene)}
         leading={
           <StoredPicture path={selectedBackdropPath(scene)} icon="image-filter-hdr" isTile />
         }

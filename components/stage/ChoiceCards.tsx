@@ -33,11 +33,17 @@ function ChoiceCard({ label, card, hold, onPress }: ChoiceCardProps): ReactEleme
     return { transform: [{ scaleX: withTiming(held?.card === card ? held.share : 0, GLIDE) }] };
   });
   const words = (
-    <AppText variant="strong" isCentred numberOfLines={2} adjustsFontSizeToFit>
+    <AppText
+      variant="label"
+      tone={onPress ? 'ink' : 'onNight'}
+      isCentred
+      numberOfLines={2}
+      adjustsFontSizeToFit
+    >
       {label}
     </AppText>
   );
-  if (!onPress) return <View style={styles.card}>{words}</View>;
+  if (!onPress) return <View style={[styles.card, styles.watched]}>{words}</View>;
   return (
     <Tappable label={label} onPress={onPress} style={styles.card}>
       <Animated.View style={[styles.fill, sweep]} />
@@ -96,7 +102,7 @@ const styles = StyleSheet.create({
     gap: space.xs,
     minHeight: TOUCH_SIZE + space.md,
     paddingHorizontal: space.xs,
-    paddingTop: space.sm,
+    paddingTop: space.xs,
     pointerEvents: 'box-none',
   },
   place: { flex: 1, alignItems: 'center', pointerEvents: 'box-none' },
@@ -104,16 +110,17 @@ const styles = StyleSheet.create({
     flex: 1,
     justifyContent: 'center',
     width: '100%',
-    maxWidth: 240,
-    maxHeight: 56,
+    maxWidth: 220,
+    maxHeight: TOUCH_SIZE,
     paddingHorizontal: space.xs,
     overflow: 'hidden',
     borderRadius: radii.md,
-    borderWidth: 2,
+    borderWidth: 1,
     borderColor: colors.accentInk,
     backgroundColor: colors.onNight,
     ...effects.floating,
   },
+  watched: { backgroundColor: colors.nightPanel },
   fill: { ...StyleSheet.absoluteFill, transformOrigin: 'left', backgroundColor: colors.accent },
   cursor: {
     position: 'absolute',

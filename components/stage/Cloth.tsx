@@ -1,9 +1,9 @@
-import { useState, type ReactElement, type RefObject } from 'react';
+import { useMemo, useState, type ReactElement, type RefObject } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { PictureCanvas } from '@/components/common/PictureCanvas';
 import { remember } from '@/domain/remember';
 import { homePose } from '@/domain/stage/homePose';
-import { SHOW_STAGING } from '@/domain/stage/layout';
+import { stagingForCast } from '@/domain/stage/layout';
 import { createUnderstudy, type Understudy } from '@/domain/stage/understudy';
 import { useGrips } from '@/hooks/stage/useGrips';
 import type { Performer } from '@/hooks/stage/usePerformer';
@@ -32,12 +32,13 @@ export function Cloth({
   company,
   pictureRef,
 }: ClothProps): ReactElement {
+  const staging = useMemo(() => stagingForCast(cast.length), [cast.length]);
   const isDragged = performer.control === 'drag';
   const grips = useGrips(
     isDragged ? performer.role?.parts : undefined,
     performer.rods,
     size,
-    SHOW_STAGING,
+    staging,
   );
   const [understudies] = useState(() => new Map<string, Understudy>());
 
@@ -48,7 +49,7 @@ export function Cloth({
     return pose;
   }
 
-  const picture = useStagePicture(size, SHOW_STAGING, (elapsedMs, nowMs) => ({
+  const picture = useStagePicture(size, staging, (elapsedMs, nowMs) => ({
     backdrop,
     figures: cast.flatMap((member, place) => {
       const { roleId, parts } = member;

@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { StoredPicture } from '@/components/common/StoredPicture';
 import { Tappable } from '@/components/common/Tappable';
-import { STAGE_ASPECT } from '@/domain/stage/layout';
 import { colors, radii } from '@/styles/theme';
 
 interface FrameGridProps {
@@ -24,9 +23,7 @@ export function FrameGrid({ paths, selected, onSelect }: FrameGridProps): ReactE
           onPress={() => onSelect(frame)}
           style={[styles.cell, frame === selected && styles.selected]}
         >
-          <View style={styles.picture}>
-            <StoredPicture path={path} icon="filmstrip" />
-          </View>
+          <StoredPicture path={path} icon="filmstrip" isStage />
         </Tappable>
       ))}
     </View>
@@ -37,7 +34,6 @@ const RING_WIDTH = 3;
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -RING_WIDTH },
-  cell: { width: '33.33%', padding: RING_WIDTH, borderRadius: radii.sm },
+  cell: { width: '33.33%', padding: RING_WIDTH, borderRadius: radii.md },
   selected: { backgroundColor: colors.accent },
-  picture: { aspectRatio: STAGE_ASPECT, overflow: 'hidden', borderRadius: radii.sm - RING_WIDTH },
 });

@@ -20,6 +20,7 @@ interface StageButtonProps {
   /** What a screen reader says, when the caption is not enough. */
   label?: string;
   look?: keyof typeof LOOKS;
+  isDisabled?: boolean;
   onPress: () => void;
 }
 
@@ -29,10 +30,10 @@ export function StageButton({
   caption,
   label = caption,
   look = 'plain',
-  onPress,
+  ...control
 }: StageButtonProps): ReactElement {
   return (
-    <Tappable label={label} onPress={onPress} style={styles.button}>
+    <Tappable label={label} {...control} style={styles.button}>
       <View style={[styles.disc, { backgroundColor: LOOKS[look].ground }]}>
         <Icon name={icon} tone={LOOKS[look].tone} />
       </View>

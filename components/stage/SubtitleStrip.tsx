@@ -3,30 +3,30 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText, MAX_FONT_SCALE } from '@/components/common/AppText';
 import { Tappable } from '@/components/common/Tappable';
-import { useSubtitles } from '@/hooks/stage/useSubtitles';
+import type { SubtitleRoom } from '@/domain/stage/subtitles';
+import type { Subtitles } from '@/hooks/stage/useSubtitles';
 import { space, typeScale } from '@/styles/theme';
-import type { StageScene } from '@/types/stage';
 import { STAGE_BUTTON_WIDTH } from './StageButton';
 
 const LINES = 2;
-/** The wings, and the page number with its twin that keeps the text centred. */
+/** A wing, and the page number or the like gap that keeps the text centred. */
 const SIDE_WIDTH = STAGE_BUTTON_WIDTH + space.sm + space.xxl;
 
-interface SubtitleStripProps {
-  scene: StageScene;
-  isPaused: boolean;
-}
-
-/** A scene's narration, a page at a time. A tap turns the page. */
-export function SubtitleStrip({ scene, isPaused }: SubtitleStripProps): ReactElement {
+export function useSubtitleRoom(): SubtitleRoom & { height: number } {
   const { width, fontScale } = useWindowDimensions();
   const insets = useSafeAreaInsets();
   const growth = Math.min(fontScale, MAX_FONT_SCALE);
   const textWidth = width - insets.left - insets.right - 2 * SIDE_WIDTH;
-  const widthEm = textWidth / (typeScale.body.fontSize * growth);
-  const { text, page, pageCount, turn } = useSubtitles(scene, { widthEm, lines: LINES }, isPaused);
+  return {
+    widthEm: textWidth / (typeScale.body.fontSize * growth),
+    lines: LINES,
+    height: LINES * typeScale.body.lineHeight * growth,
+  };
+}
 
-  const strip = [styles.strip, { height: LINES * typeScale.body.lineHeight * growth }];
+/** A scene's narration, a page at a time. A tap turns the page. */
+export function SubtitleStrip({ text, page, pageCount, turn }: Subtitles): ReactElement {
+  const strip = [styles.strip, { height: useSubtitleRoom().height }];
   const words = (
     <AppText aria-live="polite" tone="onNight" isCentred numberOfLines={LINES} adjustsFontSizeToFit>
       {text}
@@ -50,6 +50,6 @@ export function SubtitleStrip({ scene, isPaused }: SubtitleStripProps): ReactEle
 }
 
 const styles = StyleSheet.create({
-  strip: { justifyContent: 'center', paddingHorizontal: space.xxl },
+  strip: { justifyContent: 'center', marginTop: space.xs, paddingHorizontal: space.xxl },
   pageNumber: { position: 'absolute', right: 0 },
 });

@@ -4,8 +4,10 @@ import { StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { Caption } from '@/components/common/Caption';
 import { Measured } from '@/components/common/Measured';
+import { useHasSettled } from '@/hooks/common/useHasSettled';
 import { useScreenAwake } from '@/hooks/common/useScreenAwake';
 import { usePerformer, type Performer } from '@/hooks/stage/usePerformer';
+import { useSubtitles } from '@/hooks/stage/useSubtitles';
 import { useTakeRecorder } from '@/hooks/stage/useTakeRecorder';
 import { colors, space } from '@/styles/theme';
 import type { Size } from '@/types/geometry';
@@ -17,7 +19,7 @@ import { Curtain } from './Curtain';
 import { PerformerCamera } from './PerformerCamera';
 import { Proscenium } from './Proscenium';
 import { STAGE_BUTTON_WIDTH, StageButton } from './StageButton';
-import { SubtitleStrip } from './SubtitleStrip';
+import { SubtitleStrip, useSubtitleRoom } from './SubtitleStrip';
 
 interface TheatreProps {
   show: Show;
@@ -32,11 +34,11 @@ interface TheatreProps {
   children?: ReactNode;
 }
 
-function hintFor({ scene, direction }: Show, { control, hand }: Performer): string | null {
+function hintFor({ scene, direction }: Show, { control, hand, role }: Performer): string | null {
   const isBranching = scene.branches.length > 0;
   if (isBranching && !direction) return 'The host is choosing';
   if (control !== 'hand') return null;
-  if (hand.isResting) return 'No hand seen. Raise an open hand to the camera.';
+  if (hand.isResting) return `No hand seen. Raise an open hand to move ${role?.name}.`;
   return isBranching ? 'Lift your hand to a card, and hold it there' : null;
 }
 
@@ -54,7 +56,14 @@ export function Theatre({
   const pictureRef = useRef<View>(null);
   const take = useTakeRecorder(pictureRef, show.title, isOver);
   const isBranching = scene.branches.length > 0;
-  const caption = take.news ?? news ?? (isOver ? null : hintFor(show, performer));
+  const captions = isOver ? [take.news] : [take.news ?? hintFor(show, performer), news];
+  const caption = captions.filter(Boolean).join('\n');
+  const subtitles = useSubtitles(
+    isOver ? '' : scene.narration,
+    useSubtitleRoom(),
+    performer.areGesturesShown,
+  );
+  const hasSceneSettled = useHasSettled(scene.id);
   useScreenAwake();
 
   const renderCloth = (size: Size): ReactElement => (
@@ -81,7 +90,7 @@ export function Theatre({
         />
       )}
       {isOver && <Curtain>{ending}</Curtain>}
-      {caption && <Caption text={caption} />}
+      {caption !== '' && <Caption text={caption} />}
     </>
   );
 
@@ -104,10 +113,7 @@ export function Theatre({
         </View>
         <View style={styles.middle}>
           <Measured>{(room) => <Proscenium room={room}>{renderCloth}</Proscenium>}</Measured>
-          <SubtitleStrip
-            scene={isOver ? { ...scene, narration: '' } : scene}
-            isPaused={performer.areGesturesShown}
-          />
+          <SubtitleStrip {...subtitles} />
         </View>
         <View style={styles.wing}>
           <ControlButtons performer={performer} />
@@ -117,7 +123,8 @@ export function Theatre({
               icon="chevron-right"
               caption="Next"
               look="accent"
-              onPress={direction.onNext}
+              isDisabled={!hasSceneSettled}
+              onPress={subtitles.isLastPage ? direction.onNext : subtitles.turn}
             />
           )}
         </View>

@@ -32,7 +32,7 @@ export function RenameDialog({ puppet, onClose }: RenameDialogProps): ReactEleme
   });
 
   return (
-    <Overlay kind="dialog" title="Name your puppet" onClose={onClose}>
+    <Overlay hasForm kind="dialog" title="Name your puppet" onClose={onClose}>
       <FormField
         control={control}
         name="name"

@@ -5,6 +5,7 @@ import { PillButton } from '@/components/common/PillButton';
 import { Tappable } from '@/components/common/Tappable';
 import { WayBack } from '@/components/common/WayBack';
 import { comesBefore, MAKING_STEPS, STAGE_NAMES } from '@/domain/puppet/stages';
+import { useHasSettled } from '@/hooks/common/useHasSettled';
 import { colors, radii, space } from '@/styles/theme';
 import type { MakingStep } from '@/types/puppet';
 
@@ -37,6 +38,7 @@ export function StepHeader({
   isNextDisabled,
   isOnNight,
 }: StepHeaderProps): ReactElement {
+  const hasSettled = useHasSettled(step);
   const light = isOnNight ? NIGHT : DAY;
 
   function renderStep(shown: MakingStep, index: number): ReactElement {
@@ -90,7 +92,7 @@ export function StepHeader({
       <PillButton
         label={step === 'colouring' ? 'Finish' : 'Next'}
         onPress={onNext}
-        isDisabled={isNextDisabled}
+        isDisabled={isNextDisabled || !hasSettled}
         style={styles.next}
       />
     </View>

@@ -5,7 +5,11 @@ import type { Kit, ToolId } from '@/types/editor';
 
 export const TOOL_WORDS: Record<ToolId, { name: string; icon: IconName; how: string }> = {
   outline: { name: 'Outline', icon: 'draw', how: 'Draw one line right round the dark dots.' },
-  trace: { name: 'Trace', icon: 'gesture-tap', how: 'Tap a faint pattern to cut it.' },
+  trace: {
+    name: 'Trace',
+    icon: 'gesture-tap',
+    how: 'Tap any pattern that is still faint to cut it.',
+  },
   knife: { name: 'Knife', icon: 'box-cutter', how: 'Draw to cut. Two fingers zoom and move.' },
   punch: { name: 'Punch', icon: 'flower-outline', how: 'Tap to punch a hole.' },
   lattice: { name: 'Lattice', icon: 'grid', how: 'Tap an area, or draw a loop.' },

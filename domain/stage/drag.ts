@@ -11,7 +11,8 @@ export const GRIPS = ['farArm', 'nearArm', 'body'] as const;
 export type Grip = (typeof GRIPS)[number];
 
 /** Pulled down against the ground, a figure bows by this much for each point. */
-const BOW_DEGREES_A_POINT = 0.8;
+const BOW_DEGREES_A_POINT = 0.6;
+const MAX_BOW_DEGREES = 35;
 
 /** One figure on one cloth. */
 export interface Setting {
@@ -40,7 +41,7 @@ function dragBody({ cloth, staging: { middle, feet } }: Setting, start: Pose, mo
   const liftPoints = cloth.height * (feet.to - feet.from);
   const belowGround =
     (start.y - 1) * liftPoints + Math.abs(start.angles.torso) / BOW_DEGREES_A_POINT + moved.y;
-  const bow = clamp(belowGround * BOW_DEGREES_A_POINT, 0, MAX_JOINT_DEGREES);
+  const bow = clamp(belowGround * BOW_DEGREES_A_POINT, 0, MAX_BOW_DEGREES);
   return {
     ...start,
     x: clamp(start.x + moved.x / (cloth.width * (middle.to - middle.from)), 0, 1),

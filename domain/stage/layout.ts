@@ -1,4 +1,4 @@
-import { mix } from '@/domain/numbers';
+import { clamp, mix } from '@/domain/numbers';
 import { FIGURE_SIZE } from '@/domain/puppet/skeleton';
 import type { Viewport } from '@/types/editor';
 import type { Box, Point, Size } from '@/types/geometry';
@@ -15,11 +15,14 @@ export interface Staging {
   feet: { from: number; to: number };
 }
 
-export const SHOW_STAGING: Staging = {
-  figureHeight: 0.76,
-  middle: { from: 0.1, to: 0.9 },
-  feet: { from: 0.77, to: 0.975 },
-};
+/** A larger cast is drawn smaller, so that its figures stand clear of one another. */
+export function stagingForCast(castSize: number): Staging {
+  return {
+    figureHeight: clamp(3.4 / castSize, 0.46, 0.76),
+    middle: { from: 0.1, to: 0.9 },
+    feet: { from: 0.77, to: 0.975 },
+  };
+}
 
 /** How much of a cloth a figure fills when it stands there alone. */
 const LONE_FIGURE_SHARE = 0.9;
@@ -32,7 +35,7 @@ export function stagingForOne(figure: Box, cloth: Size): Staging {
   const feet = 0.5 + ((FIGURE_SIZE - figure.y - figure.height / 2) * scale) / cloth.height;
   return {
     figureHeight: (FIGURE_SIZE * scale) / cloth.height,
-    middle: { from: middle - 0.3, to: middle + 0.3 },
+    middle: { from: middle - 0.2, to: middle + 0.2 },
     feet: { from: feet - 0.1, to: feet },
   };
 }

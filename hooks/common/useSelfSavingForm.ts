@@ -38,7 +38,11 @@ export function useSelfSavingForm<Name extends string>(
 
   const save = useEffectEvent((values: Texts) => {
     const fitting = names.map((name) => [name, clipText(values[name], limits[name])] as const);
-    const changes = fitting.filter(([name, text]) => text !== saved[name]);
+    // Typing into the middle of a full field must not push its saved ending out.
+    const changes = fitting.filter(
+      ([name, text]) =>
+        text !== saved[name] && (text === values[name] || text.startsWith(saved[name])),
+    );
     if (changes.length > 0) onSave(Object.fromEntries(changes));
   });
   useEffect(

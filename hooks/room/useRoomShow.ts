@@ -10,8 +10,10 @@ export function useRoomShow(): RoomView & { show: Show } {
   const { visit, room, art, me, isHost, ending, attempt } = view;
   const scenes = useMemo(() => scenesInOrder(visit.script), [visit]);
   const scene = scenes.find(({ id }) => id === room.currentSceneId) ?? scenes[0];
-  const direction = directionOf(scenes, scene.id, (place) =>
-    attempt.run(() => visit.request('room:scene', place)),
+  const direction = directionOf(
+    scenes,
+    scene.id,
+    (place) => view.isReconnecting || attempt.run(() => visit.request('room:scene', place)),
   );
 
   return {

@@ -1,4 +1,5 @@
 import { useStores } from '@/context/AppContext';
+import { sceneAfter } from '@/domain/stage/sceneFlow';
 import { TEXT_LIMITS } from '@/domain/text';
 import { useSelfSavingForm, type SelfSavingForm } from '@/hooks/common/useSelfSavingForm';
 import type { Scene, SceneAddress } from '@/types/script';
@@ -9,6 +10,7 @@ const LIMITS = { narration: TEXT_LIMITS.narration, prompt: TEXT_LIMITS.sceneProm
 interface SceneEditor extends SelfSavingForm {
   scene: Scene;
   otherScenes: Scene[];
+  following: Scene | null;
   change: (changes: Partial<Scene>) => void;
 }
 
@@ -24,6 +26,7 @@ export function useSceneEditor(address: SceneAddress): SceneEditor {
   return {
     ...useSelfSavingForm(LIMITS, scene, change),
     scene,
+    following: sceneAfter(scenes, scene.id),
     otherScenes: scenes.filter((other) => other !== scene),
     change,
   };

@@ -29,16 +29,15 @@ export function usePerformer(
   roleId: string | null,
   isOver: boolean,
 ): Performer {
-  const { settings, change } = useStore(useStores().settings);
+  const { settings, change, prefersDrag, setPrefersDrag } = useStore(useStores().settings);
   const place = cast.findIndex((member) => member.roleId === roleId);
   const home = useMemo(() => homePose(place, cast.length), [place, cast.length]);
   const rods = useMemo(() => createRods(home), [home]);
-  const [prefersHand, setPrefersHand] = useState(true);
   const [isTroubleRead, setIsTroubleRead] = useState(false);
   const [wantsGestures, setWantsGestures] = useState(!settings.hasSeenGestures);
 
   const isPlaying = place >= 0 && !isOver;
-  const camera = useCameraAccess(isPlaying && prefersHand);
+  const camera = useCameraAccess(isPlaying && !prefersDrag);
   const control = camera.isReady ? 'hand' : 'drag';
 
   return {
@@ -46,12 +45,12 @@ export function usePerformer(
     rods,
     control: isPlaying ? control : 'none',
     hand: useHandControl(rods, home),
-    trouble: isPlaying && prefersHand && !isTroubleRead ? camera.trouble : null,
+    trouble: isPlaying && !prefersDrag && !isTroubleRead ? camera.trouble : null,
     areGesturesShown: camera.isReady && wantsGestures,
     switchControl() {
-      setPrefersHand(control === 'drag');
+      setPrefersDrag(control === 'hand');
       setIsTroubleRead(false);
-      if (prefersHand && camera.trouble) camera.askAgain();
+      if (!prefersDrag && camera.trouble) camera.askAgain();
     },
     dismissTrouble: () => setIsTroubleRead(true),
     setGesturesShown(areShown) {

@@ -1,19 +1,19 @@
 import { useEffect, useMemo, useState } from 'react';
 import { pageNarration, readingMs, type SubtitleRoom } from '@/domain/stage/subtitles';
-import type { StageScene } from '@/types/stage';
 
-interface Subtitles {
+export interface Subtitles {
   text: string;
   /** Counts from 0. */
   page: number;
   pageCount: number;
+  isLastPage: boolean;
   /** After the last page comes the first. */
   turn: () => void;
 }
 
 /** Pages turn by themselves, since the performer's hands are busy, until one is turned by hand. */
 export function useSubtitles(
-  { narration }: StageScene,
+  narration: string,
   { widthEm, lines }: SubtitleRoom,
   isPaused: boolean,
 ): Subtitles {
@@ -39,6 +39,7 @@ export function useSubtitles(
     text,
     page,
     pageCount: pages.length,
+    isLastPage,
     turn: () => setPlace({ narration, page: isLastPage ? 0 : page + 1, isByHand: true }),
   };
 }

@@ -26,7 +26,7 @@ interface PuppetScreenState {
 export function usePuppetScreen(puppetId: string): PuppetScreenState {
   const navigation = useAppNavigation();
   const { puppets } = useStores();
-  const { stepOnFrom, stepBackTo, finish, redrawThumbnail } = puppets.getState();
+  const { stepOnFrom, stepBackTo, finish, putAway } = puppets.getState();
   const attempt = useAttempt();
   const [finishProgress, setFinishProgress] = useState<number | null>(null);
   const [askedStep, askToStepBack] = useState<MakingStep | null>(null);
@@ -36,9 +36,9 @@ export function usePuppetScreen(puppetId: string): PuppetScreenState {
       navigation.addListener('beforeRemove', async () => {
         await nextFrame();
         // If this fails, the list keeps its older picture of the unfinished work.
-        await redrawThumbnail(puppetId, (parts) => portraitPng(parts, 'draft')).catch(() => {});
+        await putAway(puppetId, (parts) => portraitPng(parts, 'draft')).catch(() => {});
       }),
-    [navigation, puppetId, redrawThumbnail],
+    [navigation, puppetId, putAway],
   );
 
   function showProgress(share: number): Promise<void> {

@@ -49,6 +49,15 @@ describe('the editor', () => {
     expect(screen.getByText('Some text is too long')).toBeOnTheScreen();
   });
 
+  test('keeps the ending of a full field that is typed into', async () => {
+    const full = `${'山'.repeat(497)}End`;
+    await type('Premise', full);
+
+    await type('Premise', `Long ago ${full}`);
+
+    expect(await storedScripts()).toMatchObject([{ premise: full }]);
+  });
+
   test('lets one puppet fill a second role', async () => {
     await tap('Add role');
     await choose('Red');

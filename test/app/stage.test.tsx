@@ -23,10 +23,10 @@ describe('the story', () => {
     expect(camera.isRunning()).toBe(false);
   });
 
-  test('shows long narration a page at a time', async () => {
+  test('turns the pages of long narration before Next leaves the scene', async () => {
     await startSoloShow('refused', { scenes: [{ narration: '山'.repeat(1000) }] });
 
-    await tap(/Page 1 of/);
+    await tap('Next');
 
     expect(screen.getByRole('button', { name: /Page 2 of/ })).toBeOnTheScreen();
   });

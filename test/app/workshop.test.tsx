@@ -22,6 +22,17 @@ test('for a puppet drawn from nothing, Next needs all seven outlines', async () 
   await waitFor(async () => expect(await button('Next')).toBeEnabled());
 });
 
+test('a puppet that is left with nothing drawn is dropped', async () => {
+  await launchApp();
+  await tap('Create');
+  await tap('Draw');
+  await arriveAt('Pattern');
+
+  await tap('Back');
+
+  expect(await screen.findByText('No puppets yet')).toBeOnTheScreen();
+});
+
 describe('a complete puppet', () => {
   let services;
   beforeEach(async () => (services = await launchApp(await servicesWithPlay())));

@@ -22,7 +22,7 @@ export async function launchApp(services = createMemoryServices()) {
 }
 
 export async function tap(name: string | RegExp, role = 'button') {
-  const control = await screen.findByRole(role, { name });
+  const control = await screen.findByRole(role, { name, disabled: false });
   await act(async () => fireEvent.press(control));
 }
 
