@@ -13,7 +13,7 @@ export const colors = {
   fieldLine: '#8E8A85',
   ink: '#1C1C1E',
   quiet: '#666666',
-  danger: '#D32F2F',
+  danger: '#CE2B2B',
   dangerSoft: '#FFF5F4',
   success: '#23713F',
   scrim: 'rgba(20, 12, 8, 0.55)',

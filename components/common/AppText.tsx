@@ -4,6 +4,8 @@ import { colors, typeScale } from '@/styles/theme';
 
 // Large type doubles at most, which is what WCAG asks for and what the layouts are made for.
 export const MAX_FONT_SCALE = 2;
+/** What is large already grows less. */
+const MAX_TITLE_SCALES: Record<string, number> = { hero: 1, display: 1.3, title: 1.4 };
 
 export type Tone =
   | 'ink'
@@ -31,7 +33,7 @@ export function AppText({
 }: AppTextProps): ReactElement {
   return (
     <Text
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={MAX_TITLE_SCALES[variant] ?? MAX_FONT_SCALE}
       {...text}
       style={[
         typeScale[variant],

@@ -5,6 +5,9 @@ import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { Tappable } from './Tappable';
 
+// Any larger, and a word no longer fits half the width of a small phone.
+const MAX_WORD_SCALE = 1.5;
+
 interface PictureCardProps {
   name: string;
   detail: string;
@@ -36,14 +39,14 @@ export function PictureCard({
       >
         <View style={[styles.picture, { aspectRatio: pictureAspect }]}>{picture}</View>
         <View style={[styles.words, onMore && styles.besideMore]}>
-          <AppText variant="strong" numberOfLines={2}>
+          <AppText maxFontSizeMultiplier={MAX_WORD_SCALE} variant="strong" numberOfLines={2}>
             {name}
           </AppText>
-          <AppText variant="detail" tone="quiet">
+          <AppText maxFontSizeMultiplier={MAX_WORD_SCALE} variant="detail" tone="quiet">
             {detail}
           </AppText>
           {!!warning && (
-            <AppText variant="caption" tone="accentInk">
+            <AppText maxFontSizeMultiplier={MAX_WORD_SCALE} variant="caption" tone="accentInk">
               {warning}
             </AppText>
           )}

@@ -21,7 +21,7 @@ export function Curtain({ children }: { children: ReactNode }): ReactElement {
           />
         ))}
       </View>
-      <AppText role="heading" variant="hero" tone="accent" maxFontSizeMultiplier={1}>
+      <AppText role="heading" variant="hero" tone="accent">
         The End
       </AppText>
       <View style={styles.actions}>{children}</View>

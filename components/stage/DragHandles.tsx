@@ -1,6 +1,10 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View, type AccessibilityActionEvent } from 'react-native';
-import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import {
+  Gesture,
+  GestureDetector,
+  type PanGestureHandlerEventPayload,
+} from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { Icon } from '@/components/common/Icon';
 import { GRIPS, type Grip } from '@/domain/stage/drag';
@@ -25,12 +29,15 @@ function DragHandle({
   grip: Grip;
   grips: Grips;
 }): ReactElement {
+  const handleDrag = ({ translationX: x, translationY: y }: PanGestureHandlerEventPayload): void =>
+    drag(grip, { x, y });
   const pan = Gesture.Pan()
     .withTestId(grip)
     .minDistance(0)
     .runOnJS(true)
     .onStart(grab)
-    .onUpdate(({ translationX, translationY }) => drag(grip, { x: translationX, y: translationY }));
+    .onUpdate(handleDrag)
+    .onEnd(handleDrag);
 
   const place = useAnimatedStyle(() => {
     const point = points.get()?.[grip];

@@ -64,7 +64,7 @@ export function StepEditor({ puppet, step, onNext, onStepBack }: StepEditorProps
       {isFigureShown ? (
         <SafeAreaView edges={['bottom']} style={styles.hint}>
           <AppText variant="detail" tone={isDimmed ? 'onNightQuiet' : 'quiet'} isCentred>
-            {editor.refusal ?? FIGURE_HINTS[step]}
+            {FIGURE_HINTS[step]}
           </AppText>
         </SafeAreaView>
       ) : (

@@ -14,6 +14,9 @@ export type Grip = (typeof GRIPS)[number];
 const BOW_DEGREES_A_POINT = 0.6;
 const MAX_BOW_DEGREES = 35;
 
+/** Keeps the body's handle off the ornament at the waist, and away from the hands'. */
+const BELOW_THE_BELT = 1200;
+
 /** One figure on one cloth. */
 export interface Setting {
   rig: Rig;
@@ -29,7 +32,7 @@ export function marksOf({ rig, cloth, staging }: Setting, pose: Pose): Marks {
   const { x, y, scale } = placeOnCloth(cloth, staging, pose);
   const onCloth = (point: Point): Point => ({ x: x + point.x * scale, y: y + point.y * scale });
   return {
-    body: onCloth(parts.legs.at),
+    body: onCloth({ ...parts.legs.at, y: parts.legs.at.y + BELOW_THE_BELT }),
     nearArm: onCloth(nearHand),
     farArm: onCloth(farHand),
     nearShoulder: onCloth(parts.upperArmR.at),
