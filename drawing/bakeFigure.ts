@@ -1,22 +1,17 @@
-import type { SkImage } from '@shopify/react-native-skia';
 import { boxAround } from '@/domain/points';
 import { remainingHide } from '@/domain/puppet/hide';
 import { rigOf, type Rig } from '@/domain/puppet/posing';
 import { FIGURE_SIZE, pivotOf } from '@/domain/puppet/skeleton';
-import type { Box } from '@/types/geometry';
 import type { PartArt, PartKind } from '@/types/puppet';
 import { createFigurePaints, type FigurePaints } from './figurePaints';
-import { paintPart } from './paintPart';
+import { paintPart, type PaintedBox } from './paintPart';
 import { renderImage } from './renderImage';
 
 /** A clear border keeps the picture's edge smooth when it is turned. */
 const BORDER_PX = 2;
 
-export interface BakedPart {
+export interface BakedPart extends PaintedBox {
   kind: PartKind;
-  image: SkImage;
-  /** Where the picture lies in figure space. */
-  box: Box;
 }
 
 /** All that `paintFigure` needs, so that a frame makes no Skia object and draws no cut. */

@@ -5,22 +5,35 @@ import {
   StrokeJoin,
   type SkCanvas,
   type SkColor,
+  type SkImage,
   type SkPaint,
   type SkPath,
 } from '@shopify/react-native-skia';
 import { mix } from '@/domain/numbers';
 import { BARE_HIDE } from '@/domain/puppet/dyes';
 import { decodePath } from '@/domain/puppet/path';
-import type { Shape } from '@/types/geometry';
+import type { Box, Shape } from '@/types/geometry';
 import type { Fill } from '@/types/puppet';
 import { disposing } from './disposing';
+import { paintImage } from './paintImage';
 import { toSkiaPath } from './skiaPath';
 import { hideGrain } from './textures';
 
-export interface CarvedPart {
+/** A picture, and where it lies in figure space. */
+export interface PaintedBox {
+  box: Box;
+  image: SkImage;
+}
+
+interface Dyes {
+  /** Earlier dyes that are painted already. */
+  undercoat?: PaintedBox;
+  fills: Fill[];
+}
+
+interface CarvedPart extends Dyes {
   /** What the cuts have left: the outer ring, then its holes. */
   hide: Shape;
-  fills: Fill[];
 }
 
 /** A line along an edge. Only the half that lies on hide shows, so it never narrows a hole. */
@@ -44,6 +57,16 @@ function dyedColor(dye: string): SkColor {
   return Skia.Color(dye).map((channel, index) => mix(hide[index], channel, DYE_STRENGTH));
 }
 
+export function paintDyes(canvas: SkCanvas, { undercoat, fills }: Dyes, paint: SkPaint): void {
+  if (undercoat) paintImage(canvas, undercoat.image, undercoat.box, paint);
+  disposing((temporary) => {
+    for (const fill of fills) {
+      paint.setColor(dyedColor(fill.color));
+      canvas.drawPath(temporary(toSkiaPath(decodePath(fill.path))), paint);
+    }
+  });
+}
+
 function paintEdge(canvas: SkCanvas, path: SkPath, edge: Edge, paint: SkPaint): void {
   paint.setStyle(PaintStyle.Stroke);
   paint.setStrokeJoin(StrokeJoin.Bevel);
@@ -56,7 +79,7 @@ function paintEdge(canvas: SkCanvas, path: SkPath, edge: Edge, paint: SkPaint): 
  * Paints dyed, grained hide in figure space. The ground must be transparent: the hide goes down
  * first, and all the rest stains only what is already there.
  */
-export function paintPart(canvas: SkCanvas, { hide, fills }: CarvedPart): void {
+export function paintPart(canvas: SkCanvas, { hide, ...dyes }: CarvedPart): void {
   disposing((temporary) => {
     const hidePath = temporary(toSkiaPath(hide));
     const rimPath = temporary(toSkiaPath(hide.slice(0, 1)));
@@ -65,10 +88,7 @@ export function paintPart(canvas: SkCanvas, { hide, fills }: CarvedPart): void {
     canvas.drawPath(hidePath, paint);
 
     paint.setBlendMode(BlendMode.SrcATop);
-    for (const fill of fills) {
-      paint.setColor(dyedColor(fill.color));
-      canvas.drawPath(temporary(toSkiaPath(decodePath(fill.path))), paint);
-    }
+    paintDyes(canvas, dyes, paint);
 
     const grain = temporary(paint.copy());
     grain.setShader(hideGrain());

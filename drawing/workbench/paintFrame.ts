@@ -11,7 +11,7 @@ import {
 import type { Tip, Viewport } from '@/types/editor';
 import type { Point, Size } from '@/types/geometry';
 import { paintImage } from '../paintImage';
-import type { Tile } from './tiles';
+import type { PaintedBox } from '../paintPart';
 
 const PENCIL_COLOR = '#2B1408';
 const PENCIL_WIDTH_PT = 2.5;
@@ -20,7 +20,7 @@ export interface WorkbenchFrame {
   size: Size;
   viewport: Viewport;
   /** Those of the whole part, then those of a sharp close-up, which cover them. */
-  tiles: Tile[];
+  tiles: PaintedBox[];
   /** Strokes that are not in the tiles yet: the one under the finger, and any being worked out. */
   lines: Point[][];
   tip: Tip;

@@ -1,22 +1,22 @@
-import type { SkImage } from '@shopify/react-native-skia';
+import type { SkCanvas, SkImage } from '@shopify/react-native-skia';
 import { boxesOverlap, growBox } from '@/domain/boxes';
 import { boxOfFill, differenceBetween, type Look } from '@/domain/editor/look';
 import { toFigure } from '@/domain/editor/viewport';
 import { hideNear } from '@/domain/puppet/hide';
 import type { Viewport } from '@/types/editor';
 import type { Box, Size } from '@/types/geometry';
-import { paintPart } from '../paintPart';
+import { paintPart, type PaintedBox } from '../paintPart';
 import { renderImage } from '../renderImage';
 import { paintMarkings } from './paintMarkings';
+import { undercoatFor, type Undercoat } from './undercoat';
 
 const TILE_PX = 256;
 /** The shade along an edge reaches no further than this from it. */
 const SHADE_REACH = 60;
 
 /** A square of a part, painted once. A frame draws tiles and no cut, and a cut repaints few. */
-export interface Tile {
-  box: Box;
-  image: SkImage;
+interface Tile extends PaintedBox {
+  undercoat: Undercoat | undefined;
 }
 
 export interface PaintedLook {
@@ -41,29 +41,42 @@ export function tileBoxes(part: Box, canvas: Size, viewport: Viewport, pixelRati
     .filter((box) => boxesOverlap(box, part));
 }
 
-function paintTile(box: Box, { hide, fills, markings }: Look): Tile {
-  const reach = growBox(box, SHADE_REACH);
-  const image = renderImage({ width: TILE_PX, height: TILE_PX }, (canvas) => {
-    canvas.scale(TILE_PX / box.width, TILE_PX / box.height);
-    canvas.translate(-box.x, -box.y);
-    paintPart(canvas, {
-      hide: hideNear(hide, reach),
-      fills: fills.filter((fill) => boxesOverlap(boxOfFill(fill), reach)),
+function paintTile(box: Box, look: Look, earlier: Tile | undefined): Tile {
+  const render = (paint: (canvas: SkCanvas) => void): SkImage =>
+    renderImage({ width: TILE_PX, height: TILE_PX }, (canvas) => {
+      canvas.scale(TILE_PX / box.width, TILE_PX / box.height);
+      canvas.translate(-box.x, -box.y);
+      paint(canvas);
     });
-    paintMarkings(canvas, markings, reach);
+
+  const reach = growBox(box, SHADE_REACH);
+  const fills = look.fills.filter((fill) => boxesOverlap(boxOfFill(fill), box));
+  const undercoat = undercoatFor(box, fills, earlier?.undercoat, render);
+  const image = render((canvas) => {
+    paintPart(canvas, {
+      hide: hideNear(look.hide, reach),
+      undercoat,
+      fills: fills.slice(undercoat?.fills.length),
+    });
+    paintMarkings(canvas, look.markings, reach);
   });
-  return { box, image };
+  return { box, image, undercoat };
 }
 
 /** One tile for each box. Of those painted before, only the ones that have changed are painted again. */
 export function updateTiles(before: PaintedLook | null, look: Look, boxes: Box[]): PaintedLook {
   const reusable = before?.look.markings === look.markings ? before : null;
   const changed = reusable && differenceBetween(reusable.look, look);
-  const unchanged = reusable?.tiles.filter(
-    ({ box }) => !changed || !boxesOverlap(growBox(box, SHADE_REACH), changed),
+  const tiles = boxes.map((box) => {
+    const earlier = reusable?.tiles.find((tile) => tile.box === box);
+    const isTouched = changed && boxesOverlap(growBox(box, SHADE_REACH), changed);
+    return earlier && !isTouched ? earlier : paintTile(box, look, earlier);
+  });
+  return { look, tiles };
+}
+
+export function imagesOf(painted: PaintedLook | null): SkImage[] {
+  return (painted?.tiles ?? []).flatMap(({ image, undercoat }) =>
+    undercoat ? [image, undercoat.image] : image,
   );
-  return {
-    look,
-    tiles: boxes.map((box) => unchanged?.find((tile) => tile.box === box) ?? paintTile(box, look)),
-  };
 }

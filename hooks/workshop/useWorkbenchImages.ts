@@ -4,8 +4,9 @@ import { PixelRatio } from 'react-native';
 import { useSharedValue, type SharedValue } from 'react-native-reanimated';
 import { scheduleOnUI } from 'react-native-worklets';
 import type { Look } from '@/domain/editor/look';
+import type { PaintedBox } from '@/drawing/paintPart';
 import { bakeCloth } from '@/drawing/stagePainter';
-import { updateTiles, type PaintedLook, type Tile } from '@/drawing/workbench/tiles';
+import { imagesOf, updateTiles, type PaintedLook } from '@/drawing/workbench/tiles';
 import type { Box, Size } from '@/types/geometry';
 
 /** Frees an image on the UI thread, after the change that stops that thread from drawing it. */
@@ -16,24 +17,25 @@ function retire(image: SkImage): void {
   });
 }
 
-export function useTiles(look: Look, boxes: Box[]): SharedValue<Tile[]> {
-  const tiles = useSharedValue<Tile[]>([]);
+export function useTiles(look: Look, boxes: Box[]): SharedValue<PaintedBox[]> {
+  const tiles = useSharedValue<PaintedBox[]>([]);
   const painted = useRef<PaintedLook>(null);
 
   useEffect(() => {
     const before = painted.current;
     const after = updateTiles(before, look, boxes);
     painted.current = after;
-    tiles.set(after.tiles);
-    before?.tiles
-      .filter((tile) => !after.tiles.includes(tile))
-      .forEach(({ image }) => retire(image));
+    tiles.set(after.tiles.map(({ box, image }) => ({ box, image })));
+    const kept = imagesOf(after);
+    imagesOf(before)
+      .filter((image) => !kept.includes(image))
+      .forEach(retire);
   }, [look, boxes, tiles]);
 
   useEffect(
     () => () => {
       tiles.set([]);
-      painted.current?.tiles.forEach(({ image }) => retire(image));
+      imagesOf(painted.current).forEach(retire);
       painted.current = null;
     },
     [tiles],

@@ -42,6 +42,28 @@ describe('repainting only what changed gives the picture that a whole repaint do
   });
 });
 
+test('under many brush strokes, each undo still shows the one before', () => {
+  const bench = openWorkbench('colouring');
+  const oneTile = [{ x: 4800, y: 4300, width: 400, height: 400 }];
+  const isBlueStroke = (stroke: number) => stroke % 3 === 0;
+  let painted = null;
+  function showsBlue() {
+    painted = updateTiles(painted, lookOf('colouring', bench.piece()), oneTile);
+    return readPixels(painted.tiles[0].image).at(128, 128).blue > 128;
+  }
+  for (let stroke = 0; stroke < 40; stroke++) {
+    bench.stroke({ tool: 'brush', dye: isBlueStroke(stroke) ? '#0000FF' : DYES.red }, [
+      5000 + stroke,
+      4500,
+    ]);
+  }
+
+  for (let stroke = 39; stroke > 18; stroke--) {
+    expect(showsBlue()).toBe(isBlueStroke(stroke));
+    bench.undo();
+  }
+});
+
 describe('a frame', () => {
   function paint(changes: object) {
     const bench = openWorkbench('carving');
