@@ -13,3 +13,9 @@ export function remember<Key, Value>(
   memory.set(key, value);
   return value;
 }
+
+/** Makes a value when it is first asked for, and keeps it. */
+export function once<Value>(make: () => Value): () => Value {
+  let made: Value | undefined;
+  return () => (made ??= make());
+}

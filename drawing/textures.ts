@@ -6,6 +6,7 @@ import {
   type SkCanvas,
   type SkShader,
 } from '@shopify/react-native-skia';
+import { once } from '@/domain/remember';
 import { disposing } from './disposing';
 import { renderImage } from './renderImage';
 
@@ -54,8 +55,7 @@ function bakeTexture(mottles: Mottle[], tilePx: number, unitsPerPx: number): SkS
 
 /** Noise is slow to work out, so a small tile is baked on first use, kept and repeated. */
 function texture(mottles: Mottle[], tilePx: number, unitsPerPx: number): () => SkShader {
-  let shader: SkShader | undefined;
-  return () => (shader ??= bakeTexture(mottles, tilePx, unitsPerPx));
+  return once(() => bakeTexture(mottles, tilePx, unitsPerPx));
 }
 
 const THIN_HIDE: Mottle = { color: '#FFD27A', patches: [6, 4], octaves: 3, strength: 0.55 };

@@ -46,9 +46,7 @@ export function createPuppetSaver(
   let inHand = { puppetId: '', parts: new Map<PartKind, StoredPart>() };
 
   function unsavedWorkOf(puppetId: string): UnsavedWork {
-    const work = unsaved.get(puppetId) ?? { parts: new Map(), summaryTurn: null };
-    unsaved.set(puppetId, work);
-    return work;
+    return remember(unsaved, puppetId, () => ({ parts: new Map(), summaryTurn: null }));
   }
 
   // Work that changes again while it is being written stays marked, for the write queued behind.

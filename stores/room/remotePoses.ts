@@ -1,4 +1,5 @@
 import { REST_POSE } from '@/domain/puppet/skeleton';
+import { remember } from '@/domain/remember';
 import { createPoseBuffer, type PoseBuffer } from '@/domain/stage/poseBuffer';
 import type { PoseMessage } from '@/protocol/pose';
 import type { RoomMember } from '@/protocol/rooms';
@@ -17,10 +18,9 @@ export function createRemotePoses(): RemotePoses {
 
   return {
     add({ memberId, roleId, t, x, y, angles, facing = 1, headTurned = false }) {
-      const player = byRoleId.get(roleId) ?? { memberId, buffer: createPoseBuffer() };
+      const player = remember(byRoleId, roleId, () => ({ memberId, buffer: createPoseBuffer() }));
       const pose = { x, y, angles: { ...REST_POSE.angles, ...angles }, facing, headTurned };
       player.buffer.add(pose, t, performance.now());
-      byRoleId.set(roleId, player);
     },
     read: (roleId, nowMs) => byRoleId.get(roleId)?.buffer.read(nowMs) ?? null,
     keepPlayers(members) {

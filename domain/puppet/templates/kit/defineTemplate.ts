@@ -1,5 +1,6 @@
 import { isPositiveD } from 'clipper2-ts';
 import { FIGURE_SIZE } from '@/domain/puppet/skeleton';
+import { once } from '@/domain/remember';
 import type { Point, Shape } from '@/types/geometry';
 import type { PartKind } from '@/types/puppet';
 import type { PartPattern, Template } from '@/types/template';
@@ -20,11 +21,6 @@ interface FigureDrawing extends Omit<Template, 'parts'> {
   shoulderOffset: number;
   /** Below 1, the figure shrinks towards its feet, which leaves room for plumes above the sheet. */
   stature: number;
-}
-
-function once<T>(make: () => T): () => T {
-  let made: T | undefined;
-  return () => (made ??= make());
 }
 
 /** `joints` are the pivots of the parts that hang from this one. */
