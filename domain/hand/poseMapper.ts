@@ -1,5 +1,6 @@
-import { clamp, mix } from '@/domain/numbers';
+import { clamp } from '@/domain/numbers';
 import { MAX_JOINT_DEGREES, REST_POSE } from '@/domain/puppet/skeleton';
+import { mixPoses } from '@/domain/stage/mixPoses';
 import type { Point } from '@/types/geometry';
 import type { HandSighting } from '@/types/hand';
 import type { Pose } from '@/types/pose';
@@ -26,20 +27,6 @@ export interface MappedPose {
 
 export interface PoseMapper {
   step: (sighting: HandSighting) => MappedPose;
-}
-
-function moveTowards(pose: Pose, target: Pose, alpha: number): Pose {
-  return {
-    ...target,
-    x: mix(pose.x, target.x, alpha),
-    y: mix(pose.y, target.y, alpha),
-    angles: {
-      ...target.angles,
-      torso: mix(pose.angles.torso, target.angles.torso, alpha),
-      upperArmL: mix(pose.angles.upperArmL, target.angles.upperArmL, alpha),
-      upperArmR: mix(pose.angles.upperArmR, target.angles.upperArmR, alpha),
-    },
-  };
 }
 
 /** Turns each sighting of a hand into a pose. The puppet starts at `rest`, and goes back to it. */
@@ -80,7 +67,7 @@ export function createPoseMapper(smoothing: number, rest: Pose = REST_POSE): Pos
       const isResting = timeMs - seenAtMs >= REST_AFTER_MS;
       if (isResting) target = rest;
       const alpha = smoothingAlpha(isResting ? REST_SMOOTHING : smoothing, timeMs - steppedAtMs);
-      pose = moveTowards(pose, target, alpha);
+      pose = mixPoses(pose, target, alpha);
       steppedAtMs = timeMs;
       return { pose, isResting, cursor: landmarks && { x: pose.x, y: pose.y } };
     },
