@@ -14,7 +14,7 @@ import {
 import { encodePath } from '@/domain/puppet/path';
 import { FIGURE_SIZE, RIVET_RADIUS } from '@/domain/puppet/skeleton';
 import type { Point, Ring, Shape } from '@/types/geometry';
-import { Refusal, refuseIfFull, type Workpiece } from './workpiece';
+import { holdsTogether, Refusal, refuseIfFull, type Workpiece } from './workpiece';
 
 /** The hide left between a pattern and each earlier cut, so that nothing comes loose. */
 export const BRIDGE = 15;
@@ -47,7 +47,7 @@ function withCuts(piece: Workpiece, cuts: Patch[]): Workpiece {
   refuseIfFull({ ...piece.part, cutPaths });
 
   const part = recut(piece.part, cutPaths);
-  if (!piece.joints.every((joint) => hasHideAt(hideOf(part), joint))) {
+  if (!holdsTogether(part, piece.joints)) {
     throw new Refusal('That cut would part two joints, and the puppet would fall apart.');
   }
   return { ...piece, part };
@@ -73,8 +73,7 @@ export function cutAll(piece: Workpiece, shapes: Shape[]): Workpiece {
 /** Removes the cut nearest to a tap. Where a piece has fallen out, that may be further than `reach`. */
 export function mend(piece: Workpiece, tap: Point, reach: number): Workpiece {
   const hide = hideOf(piece.part);
-  const cutsWithin = (distance: number): Cut[] =>
-    itemsNear(hide.openings, boxAbout(tap, distance)).flatMap((opening) => opening.cuts);
+  const nearCuts = itemsNear(hide.openings, boxAbout(tap, reach)).flatMap(({ cuts }) => cuts);
   const hasFallenOut = patchHolds(hide.blank, tap) && !hasHideAt(hide, tap);
   const freeingCuts = (): Cut[] =>
     hide.openings
@@ -82,7 +81,7 @@ export function mend(piece: Workpiece, tap: Point, reach: number): Workpiece {
       .flatMap((opening) => opening.cuts);
 
   const mended =
-    nearestPatch(cutsWithin(reach), tap, reach) ??
+    nearestPatch(nearCuts, tap, reach) ??
     (hasFallenOut ? nearestPatch(freeingCuts(), tap, FIGURE_SIZE) : undefined);
   if (!mended) throw new Refusal('There is no cut there. Tap the one that you want to close.');
   const cutPaths = piece.part.cutPaths.filter((path) => path !== mended.path);

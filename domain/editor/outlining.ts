@@ -2,7 +2,6 @@ import { area } from 'clipper2-ts';
 import simplify from 'simplify-js';
 import { boxAbout } from '@/domain/boxes';
 import { clamp } from '@/domain/numbers';
-import { hasHideAt, hideOf } from '@/domain/puppet/hide';
 import { patchHolds, rimEnters, toPatch } from '@/domain/puppet/patch';
 import { decodePath, encodePath } from '@/domain/puppet/path';
 import { plainFigure } from '@/domain/puppet/plainFigure';
@@ -13,7 +12,7 @@ import type { Stroke } from '@/types/editor';
 import type { Shape } from '@/types/geometry';
 import type { PartArt, PartKind } from '@/types/puppet';
 import { loopShape } from './strokeShapes';
-import { partOfKind, Refusal, refuseIfFull, type Workpiece } from './workpiece';
+import { holdsTogether, partOfKind, Refusal, refuseIfFull, type Workpiece } from './workpiece';
 
 const LEAST_AREA = (5 * RIVET_RADIUS) ** 2;
 /** A finger shakes by about this much, which smoothing takes out. */
@@ -47,7 +46,7 @@ export function setOutline(piece: Workpiece, outline: Shape): Workpiece {
   const part = { ...piece.part, outlinePath: encodePath(outline) };
   if (part.outlinePath === piece.part.outlinePath) return piece;
   refuseIfFull(part);
-  if (!piece.joints.every((joint) => hasHideAt(hideOf(part), joint))) {
+  if (!holdsTogether(part, piece.joints)) {
     throw new Refusal('The cuts on this part would split that outline in two. Draw it wider.');
   }
   return { ...piece, part };

@@ -1,3 +1,4 @@
+import { hasHideAt, hideOf } from '@/domain/puppet/hide';
 import { MAX_PART_BYTES, partBytes } from '@/domain/puppet/schema';
 import { jointsOf } from '@/domain/puppet/skeleton';
 import { findTemplate } from '@/domain/puppet/templates';
@@ -33,6 +34,11 @@ export function workpieceOf(
     joints: jointsOf(kind, parts),
     pattern: findTemplate(templateId)?.parts()[kind],
   };
+}
+
+/** Whether the hide that is left still reaches every joint. */
+export function holdsTogether(part: PartArt, joints: Point[]): boolean {
+  return joints.every((joint) => hasHideAt(hideOf(part), joint));
 }
 
 export function refuseIfFull(part: PartArt): void {
