@@ -5,3 +5,7 @@ export function changedItems<Item>(before: Item[], after: Item[]): Item[] {
   const added = after.filter((item) => !gone.delete(item));
   return [...gone, ...added];
 }
+
+export function newestFirst(a: { createdAt: string }, b: { createdAt: string }): number {
+  return Date.parse(b.createdAt) - Date.parse(a.createdAt);
+}

@@ -1,4 +1,5 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
+import { newestFirst } from '@/domain/lists';
 import { unusedName } from '@/domain/puppet/names';
 import { puppetNameSchema } from '@/domain/puppet/schema';
 import { comesBefore, isDrawn, nextStep } from '@/domain/puppet/stages';
@@ -99,7 +100,7 @@ export async function openPuppetStore(services: Services, saves: SaveStore): Pro
     }
 
     return {
-      puppets: stored.values.sort((a, b) => Date.parse(b.createdAt) - Date.parse(a.createdAt)),
+      puppets: stored.values.sort(newestFirst),
       faults: stored.faults.map(({ fault }) => fault),
 
       async readPuppet(id) {

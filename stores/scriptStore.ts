@@ -1,4 +1,5 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
+import { newestFirst } from '@/domain/lists';
 import { backdropPathsOf, failPendingScenes } from '@/domain/script/backdrops';
 import { changeScene } from '@/domain/script/edit';
 import type { RecordFault } from '@/repositories/records';
@@ -59,9 +60,7 @@ export async function openScriptStore(
     }
 
     return {
-      scripts: stored.values
-        .map(failPendingScenes)
-        .sort((a, b) => Date.parse(b.createdAt) - Date.parse(a.createdAt)),
+      scripts: stored.values.map(failPendingScenes).sort(newestFirst),
       faults: stored.faults.map(({ fault }) => fault),
 
       find: (scriptId) => get().scripts.find(({ id }) => id === scriptId),

@@ -1,4 +1,5 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
+import { newestFirst } from '@/domain/lists';
 import type { RecordFault } from '@/repositories/records';
 import { listTakes, removeTake, writeFrame, writeTake } from '@/repositories/takeRepository';
 import type { Services } from '@/types/services';
@@ -27,7 +28,7 @@ export async function openTakeStore(services: Services, saves: SaveStore): Promi
     const allBut = (takeId: string): Take[] => get().takes.filter(({ id }) => id !== takeId);
 
     return {
-      takes: values.sort((a, b) => Date.parse(b.createdAt) - Date.parse(a.createdAt)),
+      takes: values.sort(newestFirst),
       faults: faults.map(({ fault }) => fault),
 
       begin(title) {
