@@ -50,9 +50,7 @@ export function TakeScreen({ route }: ScreenProps<'Take'>): ReactElement {
             />
           )}
         </View>
-        {viewer.hasShareFailed && (
-          <Notice isError message="This frame could not be shared. Try again." />
-        )}
+        {viewer.shareFailure && <Notice isError message={viewer.shareFailure} />}
       </View>
       <ScrollPage>
         <FrameGrid paths={take.framePaths} selected={frame} onSelect={viewer.showFrame} />

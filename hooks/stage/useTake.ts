@@ -2,6 +2,7 @@ import { useEffect, useState } from 'react';
 import { useServices, useStores } from '@/context/AppContext';
 import { TAKE_FRAME_GAP_MS } from '@/domain/stage/takes';
 import { useAppNavigation } from '@/hooks/common/useAppNavigation';
+import { useAttempt } from '@/hooks/common/useAttempt';
 import type { Take } from '@/types/take';
 
 interface TakeViewer {
@@ -9,7 +10,7 @@ interface TakeViewer {
   /** The index of the frame on show. */
   frame: number;
   isPlaying: boolean;
-  hasShareFailed: boolean;
+  shareFailure: string | null;
   isDeleting: boolean;
   showFrame: (frame: number) => void;
   togglePlaying: () => void;
@@ -27,8 +28,8 @@ export function useTake(takeId: string): TakeViewer {
   if (!take) throw new Error('This take has been deleted.');
   const [frame, setFrame] = useState(0);
   const [isPlaying, setIsPlaying] = useState(false);
-  const [hasShareFailed, setHasShareFailed] = useState(false);
   const [isDeleting, setIsDeleting] = useState(false);
+  const share = useAttempt();
 
   useEffect(() => {
     if (!isPlaying) return;
@@ -41,7 +42,7 @@ export function useTake(takeId: string): TakeViewer {
     take,
     frame,
     isPlaying,
-    hasShareFailed,
+    shareFailure: share.failure,
     isDeleting,
     setIsDeleting,
     togglePlaying: () => setIsPlaying(!isPlaying),
@@ -53,10 +54,10 @@ export function useTake(takeId: string): TakeViewer {
 
     shareFrame() {
       setIsPlaying(false);
-      setHasShareFailed(false);
-      sharing
-        .shareFile(files.uriOf(take.framePaths[frame]), 'image/jpeg')
-        .catch(() => setHasShareFailed(true));
+      void share.run(
+        () => sharing.shareFile(files.uriOf(take.framePaths[frame]), 'image/jpeg'),
+        'This frame could not be shared. Try again.',
+      );
     },
 
     confirmDelete() {

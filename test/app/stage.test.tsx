@@ -119,6 +119,15 @@ describe('a take', () => {
     expect(shared).toEqual([expect.stringMatching(/frame-1\.jpg$/)]);
   });
 
+  test('says so when a frame cannot be shared', async () => {
+    const { sharing } = await recordAndOpen();
+    jest.spyOn(sharing, 'shareFile').mockRejectedValue(new Error('No share sheet'));
+
+    await tap('Share frame');
+
+    expect(await screen.findByText('This frame could not be shared. Try again.')).toBeOnTheScreen();
+  });
+
   test('leaves nothing behind when it is deleted', async () => {
     const { files, records } = await recordAndOpen();
 
